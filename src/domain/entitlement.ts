@@ -1,0 +1,24 @@
+import * as v from 'valibot';
+
+import { MS_PER_DAY, type Timestamp } from './dates';
+
+const OFFLINE_VALIDITY_MS = 7 * MS_PER_DAY;
+
+/** The store's latest answer. A failed check never changes it. */
+export const entitlementSchema = v.object({
+  active: v.boolean(),
+  plan: v.nullable(v.picklist(['yearly', 'monthly', 'lifetime', 'family'])),
+  expiresAt: v.nullable(v.number()),
+  lastCheckedAt: v.number(),
+});
+
+export type Entitlement = v.InferOutput<typeof entitlementSchema>;
+
+/**
+ * The Pro gate. `expiresAt` is not consulted: it is in the past during the store's grace period
+ * and before a renewal has been observed.
+ */
+export function isProActive(entitlement: Entitlement | null, now: Timestamp): boolean {
+  if (!entitlement?.active) return false;
+  return now - entitlement.lastCheckedAt <= OFFLINE_VALIDITY_MS;
+}

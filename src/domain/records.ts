@@ -1,0 +1,126 @@
+import * as v from 'valibot';
+
+import { isLocalDate } from './dates';
+import { SCENE_IDS } from './scenes';
+import { nameSchema, reasonSchema, titleSchema, wordSchema } from './text-fields';
+import { EVERY_DAY } from './weekdays';
+
+export const VOICES = ['gentle', 'balanced', 'direct', 'savage'] as const;
+export const RELATIONS = ['partner', 'child', 'pet', 'mentor', 'other'] as const;
+export const RING_KINDS = ['ring_move', 'ring_exercise', 'ring_stand'] as const;
+
+export type Voice = (typeof VOICES)[number];
+export type Relation = (typeof RELATIONS)[number];
+export type RingKind = (typeof RING_KINDS)[number];
+
+export const PROFILE_ID = 'profile';
+
+/** Ids are object keys, so the name of an inherited property such as `constructor` is not one. */
+export const idSchema = v.pipe(
+  v.string(),
+  v.check((id) => id !== '' && !(id in Object.prototype), 'Expected a record id'),
+);
+export const localDateSchema = v.pipe(
+  v.string(),
+  v.check(isLocalDate, 'Expected an existing date as YYYY-MM-DD'),
+);
+export const monthKeySchema = v.pipe(v.string(), v.regex(/^\d{4}-(0[1-9]|1[0-2])$/));
+export const weekdayMaskSchema = v.pipe(
+  v.number(),
+  v.integer(),
+  v.minValue(1, 'Choose at least one day.'),
+  v.maxValue(EVERY_DAY),
+);
+
+export const profileSchema = v.object({
+  id: v.literal(PROFILE_ID),
+  firstName: nameSchema,
+  voice: v.picklist(VOICES),
+  personalWord: v.nullable(wordSchema),
+  createdAt: v.number(),
+  updatedAt: v.number(),
+});
+
+/** A habit's weekdays derive from its schedule entries, and its archived state from its pauses. */
+export const habitSchema = v.object({
+  id: idSchema,
+  title: titleSchema,
+  word: wordSchema,
+  sceneId: v.picklist(SCENE_IDS),
+  reminderTime: v.nullable(v.pipe(v.string(), v.isoTime())),
+  personId: v.nullable(idSchema),
+  reason: v.nullable(reasonSchema),
+  kind: v.picklist(['manual', ...RING_KINDS]),
+  sortOrder: v.number(),
+  createdAt: v.number(),
+  updatedAt: v.number(),
+});
+
+/** The weekdays of a habit from `fromDate` until its next entry. */
+export const scheduleEntrySchema = v.object({
+  id: idSchema,
+  habitId: idSchema,
+  fromDate: localDateSchema,
+  weekdays: weekdayMaskSchema,
+  updatedAt: v.number(),
+});
+
+/** Unscheduled days from `fromDate` up to, but excluding, `toDate`. A null `toDate` has no end. */
+export const pausePeriodSchema = v.object({
+  id: idSchema,
+  habitId: idSchema,
+  fromDate: localDateSchema,
+  toDate: v.nullable(localDateSchema),
+  cause: v.picklist(['pause', 'archive', 'proGate']),
+  updatedAt: v.number(),
+});
+
+export const personSchema = v.object({
+  id: idSchema,
+  name: nameSchema,
+  relation: v.picklist(RELATIONS),
+  createdAt: v.number(),
+  updatedAt: v.number(),
+});
+
+export const goalSchema = v.object({
+  id: idSchema,
+  reasonText: reasonSchema,
+  createdAt: v.number(),
+  updatedAt: v.number(),
+});
+
+/** Marks a habit, person or goal as deleted. Only importing a file sets `isDeleted` to false. */
+export const tombstoneSchema = v.object({
+  recordId: idSchema,
+  isDeleted: v.boolean(),
+  updatedAt: v.number(),
+});
+
+/** One habit on one date. Its habit id and date are its keys in a `MonthHistory`. */
+export const dayCardSchema = v.object({
+  state: v.picklist(['pending', 'skipped', 'done', 'excused']),
+  skipCount: v.number(),
+  /** The time of the latest skip, which orders skipped cards in the deck. */
+  skippedAt: v.nullable(v.number()),
+  /** Null when the time is unknown, as after a correction or an import. */
+  completedAt: v.nullable(v.number()),
+  updatedAt: v.number(),
+});
+
+/** Stored only for a date that the user closed or reopened. */
+export const daySchema = v.object({
+  closed: v.boolean(),
+  closedAt: v.nullable(v.number()),
+  updatedAt: v.number(),
+});
+
+export type Profile = v.InferOutput<typeof profileSchema>;
+export type Habit = v.InferOutput<typeof habitSchema>;
+export type ScheduleEntry = v.InferOutput<typeof scheduleEntrySchema>;
+export type PausePeriod = v.InferOutput<typeof pausePeriodSchema>;
+export type Person = v.InferOutput<typeof personSchema>;
+export type Goal = v.InferOutput<typeof goalSchema>;
+export type Tombstone = v.InferOutput<typeof tombstoneSchema>;
+export type DayCard = v.InferOutput<typeof dayCardSchema>;
+export type Day = v.InferOutput<typeof daySchema>;

@@ -1,0 +1,58 @@
+import { MS_PER_DAY, type LocalDate, type Timestamp } from './dates';
+
+/** A wall-clock time as `HH:mm`. */
+export type LocalTime = string;
+
+/** Converts between instants and the wall clock of one IANA time zone. */
+export interface ZoneConverter {
+  getLocalDate(timestamp: Timestamp): LocalDate;
+  getLocalTime(timestamp: Timestamp): LocalTime;
+  /** A time that DST repeats is its first occurrence; a time that DST skips moves forward. */
+  getTimestamp(date: LocalDate, time: LocalTime): Timestamp;
+}
+
+/** Constructing an `Intl.DateTimeFormat` is slow, so reuse the converter within a loop. */
+export function createZoneConverter(timeZone: string): ZoneConverter {
+  const formatter = new Intl.DateTimeFormat('en-US', {
+    timeZone,
+    year: 'numeric',
+    month: '2-digit',
+    day: '2-digit',
+    hour: '2-digit',
+    minute: '2-digit',
+    hourCycle: 'h23',
+  });
+
+  function getWallClock(timestamp: Timestamp): { date: LocalDate; time: LocalTime } {
+    const parts = formatter.formatToParts(timestamp);
+    const { year, month, day, hour, minute } = Object.fromEntries(
+      parts.map((part) => [part.type, part.value]),
+    );
+    return { date: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
+  }
+
+  function getOffsetMs(timestamp: Timestamp): number {
+    const { date, time } = getWallClock(timestamp);
+    return parseAsUtc(date, time) - timestamp;
+  }
+
+  return {
+    getLocalDate: (timestamp) => getWallClock(timestamp).date,
+    getLocalTime: (timestamp) => getWallClock(timestamp).time,
+    getTimestamp(date, time) {
+      const utcTimestamp = parseAsUtc(date, time);
+      const earlierOffsetMs = getOffsetMs(utcTimestamp - MS_PER_DAY);
+      const laterOffsetMs = getOffsetMs(utcTimestamp + MS_PER_DAY);
+      if (earlierOffsetMs === laterOffsetMs) return utcTimestamp - earlierOffsetMs;
+
+      const validOffsetMs = [earlierOffsetMs, laterOffsetMs].find(
+        (offsetMs) => getOffsetMs(utcTimestamp - offsetMs) === offsetMs,
+      );
+      return utcTimestamp - (validOffsetMs ?? earlierOffsetMs);
+    },
+  };
+}
+
+function parseAsUtc(date: LocalDate, time: LocalTime): Timestamp {
+  return Date.parse(`${date}T${time}:00Z`);
+}

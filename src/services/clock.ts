@@ -1,0 +1,7 @@
+import type { Timestamp } from '@/domain/dates';
+
+export interface Clock {
+  getTimestamp(): Timestamp;
+  /** Returns the device's current IANA time zone. */
+  getTimeZone(): string;
+}

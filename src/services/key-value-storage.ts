@@ -1,0 +1,7 @@
+/** Durable string storage. Each single write is atomic; a sequence of writes is not. */
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+  getAllKeys(): Promise<readonly string[]>;
+}

@@ -1,0 +1,140 @@
+import {
+  completeCard,
+  moveCardToBack,
+  overrideCard,
+  PENDING_CARD,
+  skipCard,
+  UNDO_WINDOW_MS,
+  type CardAction,
+} from '@/domain/cards';
+import { findRecord } from '@/domain/catalog';
+import { addDays, getMonthKey, type LocalDate, type Timestamp } from '@/domain/dates';
+import { getNextSkippedAt } from '@/domain/deck';
+import { getNextUpdatedAt } from '@/domain/edit-time';
+import { getCard, getDay, setCard, setDay, type CardKey } from '@/domain/month-history';
+import { getDayOutcome } from '@/domain/outcomes';
+import type { DayCard, Habit } from '@/domain/records';
+import { EMPTY_SCHEDULE } from '@/domain/schedule';
+
+import { getLoadedMonth, loadMonth } from './month-loading';
+import { updateMonth } from './record-writes';
+import type { Runtime } from './runtime';
+import { selectIsDayClosed, selectIsPro, selectSchedules } from './selectors';
+
+export interface CardActionRequest extends CardKey {
+  action: CardAction;
+  /** When the user acted. Defaults to now; an action on the watch arrives later. */
+  createdAt?: Timestamp;
+}
+
+/** Every result except `applied` leaves the card unchanged. */
+export type CardActionResult = 'applied' | 'notDue' | 'alreadyDone' | 'dayClosed' | 'ringNotMet';
+
+/**
+ * Completes or skips the card of `habitId` on `date`. Swipes, buttons, screen readers,
+ * notifications and the watch all call it. It resolves when the write is queued.
+ */
+export async function applyCardAction(
+  runtime: Runtime,
+  request: CardActionRequest,
+): Promise<CardActionResult> {
+  const { habitId, date, action } = request;
+  const month = getMonthKey(date);
+  await loadMonth(runtime, month);
+
+  const state = runtime.store.getState();
+  const now = runtime.services.clock.getTimestamp();
+  const actedAt = request.createdAt ?? now;
+  const history = getLoadedMonth(runtime, month);
+  const habit = findDueHabit(runtime, request);
+  const previousCard = getCard(history, request);
+  const closedAt = getDay(history, date)?.closedAt ?? null;
+  const isBeforeClose = closedAt === null || (request.createdAt ?? closedAt) < closedAt;
+
+  if (!habit) return 'notDue';
+  if (previousCard?.state === 'done') return 'alreadyDone';
+  if (!isBeforeClose) return 'dayClosed';
+  if (action === 'done' && habit.kind !== 'manual') return 'ringNotMet';
+
+  const isRingWithoutData = habit.kind !== 'manual' && state.health.permission !== 'granted';
+  const deferCard = isRingWithoutData ? moveCardToBack : skipCard;
+  const card =
+    action === 'done'
+      ? completeCard(previousCard ?? PENDING_CARD, actedAt)
+      : deferCard(previousCard ?? PENDING_CARD, getNextSkippedAt(history, date, actedAt));
+
+  const undo = { habitId, date, action, previousCard, expiresAt: now + UNDO_WINDOW_MS };
+  runtime.store.setState({ undo, frontHabitId: null });
+  saveCard(runtime, request, card);
+  return 'applied';
+}
+
+/** Restores the exact card from before the latest action, and reopens a day closed since. */
+export function undoCardAction(runtime: Runtime): void {
+  const { undo } = runtime.store.getState();
+  if (!undo) return;
+
+  if (runtime.services.clock.getTimestamp() < undo.expiresAt) {
+    saveCard(runtime, undo, undo.previousCard);
+    if (selectIsDayClosed(runtime.store.getState())) reopenDay(runtime);
+  }
+  runtime.store.setState({ undo: null });
+}
+
+/** Everyone can correct today and yesterday. Pro can correct any earlier date too. */
+export function canCorrectDate(date: LocalDate, today: LocalDate, isPro: boolean): boolean {
+  return date <= today && (isPro || date >= addDays(today, -1));
+}
+
+/** Marks a manual habit's due card done or not done. Returns whether that was allowed. */
+export async function correctCard(
+  runtime: Runtime,
+  cardKey: CardKey,
+  isDone: boolean,
+): Promise<boolean> {
+  const month = getMonthKey(cardKey.date);
+  await loadMonth(runtime, month);
+
+  const state = runtime.store.getState();
+  const isManual = findDueHabit(runtime, cardKey)?.kind === 'manual';
+  if (!isManual || !canCorrectDate(cardKey.date, state.today, selectIsPro(state))) return false;
+
+  const card = getCard(getLoadedMonth(runtime, month), cardKey) ?? PENDING_CARD;
+  if (isDone !== (card.state === 'done')) {
+    saveCard(runtime, cardKey, overrideCard(card, isDone, runtime.services.clock.getTimestamp()));
+    runtime.store.setState({ undo: null });
+  }
+  return true;
+}
+
+/** Closes today. Its unfinished cards count as missed until it is reopened. */
+export function closeDay(runtime: Runtime): void {
+  setDayClosed(runtime, true);
+}
+
+export function reopenDay(runtime: Runtime): void {
+  setDayClosed(runtime, false);
+}
+
+function setDayClosed(runtime: Runtime, closed: boolean): void {
+  const { today } = runtime.store.getState();
+  const now = runtime.services.clock.getTimestamp();
+  updateMonth(runtime, getMonthKey(today), (history) => {
+    const updatedAt = getNextUpdatedAt(getDay(history, today), now);
+    return setDay(history, today, { closed, closedAt: closed ? now : null, updatedAt });
+  });
+}
+
+/** Returns the habit of `cardKey` when it has a card on that date. The month must be loaded. */
+function findDueHabit(runtime: Runtime, cardKey: CardKey): Habit | undefined {
+  const { habitId, date } = cardKey;
+  const state = runtime.store.getState();
+  const schedule = selectSchedules(state).get(habitId) ?? EMPTY_SCHEDULE;
+  const card = getCard(getLoadedMonth(runtime, getMonthKey(date)), cardKey);
+  const isDue = date <= state.today && getDayOutcome(schedule, card, date, null) !== 'unscheduled';
+  return isDue ? findRecord(state.catalog.habits, habitId) : undefined;
+}
+
+function saveCard(runtime: Runtime, cardKey: CardKey, card: DayCard | undefined): void {
+  updateMonth(runtime, getMonthKey(cardKey.date), (history) => setCard(history, cardKey, card));
+}

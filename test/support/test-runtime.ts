@@ -1,0 +1,51 @@
+import type { LocalDate } from '@/domain/dates';
+import { updateCheckpoint } from '@/stores/history-actions';
+import { loadStoredData, refreshClock } from '@/stores/launch-actions';
+import { createRuntime, type Runtime } from '@/stores/runtime';
+import { selectDeck, selectHabitSummary } from '@/stores/selectors';
+
+import { createTestServices, type TestServices } from './test-services';
+import { writeSeedData, type SeedData } from '../../dev/scenarios/seed-data';
+
+export type TestRuntime = Runtime & { services: TestServices };
+
+/** Loads the stores without starting effects. A null `seed` keeps what storage already holds. */
+export async function launchRuntime(
+  seed: SeedData | null = {},
+  services = createTestServices(),
+): Promise<TestRuntime> {
+  if (seed) await seedServices(services, seed);
+  const runtime = { ...createRuntime(services), services };
+  await loadStoredData(runtime);
+  if (runtime.store.getState().loadStatus === 'ready') await updateCheckpoint(runtime);
+  await runtime.repository.flush();
+  return runtime;
+}
+
+export async function seedServices(services: TestServices, seed: SeedData) {
+  await writeSeedData(services, seed);
+}
+
+/** Waits for the queued writes, then launches a new runtime on the same services. */
+export async function relaunchRuntime(runtime: TestRuntime) {
+  await runtime.repository.flush();
+  return launchRuntime(null, runtime.services);
+}
+
+/** Sets the clock, and updates the runtime as its effects would on foreground. */
+export async function moveToDate(runtime: TestRuntime, date: LocalDate, time?: string) {
+  runtime.services.clock.setLocalTime(date, time);
+  await refreshClock(runtime);
+  await updateCheckpoint(runtime);
+}
+
+export function getSummary(runtime: Runtime, habitId: string) {
+  const summary = selectHabitSummary(runtime.store.getState(), habitId);
+  if (!summary) throw new Error(`No habit has the id "${habitId}"`);
+  return summary;
+}
+
+/** Returns the titles of the unfinished cards, top card first. */
+export function getDeckTitles(runtime: Runtime) {
+  return selectDeck(runtime.store.getState()).remaining.map(({ habit }) => habit.title);
+}
