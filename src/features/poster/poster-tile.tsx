@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { RADII, SPACING } from '@/constants/theme';
+import type { SceneId } from '@/domain/scenes';
+
+import { PosterScrim } from './poster-scrim';
+import { PosterWord } from './poster-word';
+import { SceneImage } from './scene-image';
+
+/** From this word size, the caption and the padding are larger too. */
+const LARGE_WORD_FONT_SIZE = 40;
+
+interface PosterTileProps {
+  sceneId: SceneId;
+  word: string;
+  caption?: string;
+  wordFontSize?: number;
+  /** Sets the size of the tile. */
+  style?: StyleProp<ViewStyle>;
+  /** Drawn on top of the tile. */
+  children?: ReactNode;
+}
+
+/** A small, static poster. */
+export function PosterTile({
+  sceneId,
+  word,
+  caption,
+  wordFontSize = 30,
+  style,
+  children,
+}: PosterTileProps): ReactNode {
+  const isLarge = wordFontSize >= LARGE_WORD_FONT_SIZE;
+
+  return (
+    <View style={[styles.tile, style]}>
+      <SceneImage sceneId={sceneId} style={StyleSheet.absoluteFill} />
+      <PosterScrim
+        sceneId={sceneId}
+        fadeHeight={wordFontSize}
+        style={isLarge ? styles.largeText : styles.text}
+      >
+        <PosterWord word={word} fontSize={wordFontSize} />
+        {caption !== undefined && (
+          <AppText
+            variant={isLarge ? 'labelLarge' : 'badge'}
+            color="posterText"
+            maxFontSizeMultiplier={1.4}
+          >
+            {caption}
+          </AppText>
+        )}
+      </PosterScrim>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { justifyContent: 'flex-end', borderRadius: RADII.card, overflow: 'hidden' },
+  text: { paddingHorizontal: 14, paddingBottom: SPACING.md },
+  largeText: { paddingHorizontal: 20, paddingBottom: 20 },
+});
