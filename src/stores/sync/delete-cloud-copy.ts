@@ -13,6 +13,7 @@ import type { Runtime } from '../runtime';
 import { pullCatalogs } from './pull-changes';
 import { disableSync } from './sync-actions';
 import { reportSyncError, updateSyncStatus } from './sync-status';
+import { waitForState } from './wait-for-state';
 
 /**
  * Replaces the cloud's content with tombstones, which clear the user's other devices, and turns
@@ -21,7 +22,8 @@ import { reportSyncError, updateSyncStatus } from './sync-status';
 export async function deleteCloudCopy(runtime: Runtime): Promise<SyncProblem | null> {
   updateSyncStatus(runtime, { isDeletingCloudCopy: true });
   try {
-    await waitForRunToEnd(runtime);
+    // An upload that is in flight would otherwise arrive after the removal.
+    await waitForState(runtime, (state) => state.syncStatus.progress === null);
     if (!(await runtime.services.sync.requestAccess())) return 'unauthorized';
 
     const signedInId = await runtime.services.sync.getAccountId();
@@ -50,17 +52,4 @@ async function replaceWithTombstones(runtime: Runtime): Promise<void> {
   const content = JSON.stringify(createDeletionCatalog(catalog, clock.getTimestamp()));
   await sync.pushDocuments([{ name, content }]);
   await sync.removeDocuments(names);
-}
-
-/** An upload that is in flight would otherwise arrive after the removal. */
-async function waitForRunToEnd({ store }: Runtime): Promise<void> {
-  if (store.getState().syncStatus.progress === null) return;
-
-  await new Promise<void>((resolve) => {
-    const unsubscribe = store.subscribe((state) => {
-      if (state.syncStatus.progress !== null) return;
-      unsubscribe();
-      resolve();
-    });
-  });
 }

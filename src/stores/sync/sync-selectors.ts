@@ -14,3 +14,8 @@ export function selectCanSync(state: AppState): boolean {
 export function selectHasQueuedChanges({ sync }: AppState): boolean {
   return sync.needsFullSync || Object.keys(sync.dirtyPartitions).length > 0;
 }
+
+/** Turning sync off leaves the cloud copy in place. */
+export function selectHasCloudCopy({ sync }: AppState): boolean {
+  return sync.syncEnabled || sync.accountId !== null;
+}
