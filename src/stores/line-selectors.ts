@@ -27,6 +27,11 @@ export function selectPersonalWord(state: AppState): string | null {
   return profile && selectIsPro(state) ? profile.personalWord : null;
 }
 
+export const selectLineStyle = createStructuredSelector({
+  voice: selectVoice,
+  firstName: selectFirstName,
+});
+
 const selectLineContext = createStructuredSelector({
   voice: selectVoice,
   firstName: selectFirstName,

@@ -1,4 +1,4 @@
-import { deleteRecord } from '@/domain/catalog';
+import { deleteRecord, getDeletedIds } from '@/domain/catalog';
 import { removePerson, upsertGoal, upsertPerson } from '@/domain/people';
 import type { Relation } from '@/domain/records';
 
@@ -10,7 +10,7 @@ export function savePerson(
   runtime: Runtime,
   input: { id?: string; name: string; relation: Relation },
 ): void {
-  const id = input.id ?? runtime.services.idGenerator.createId();
+  const id = resolveRecordId(runtime, input.id);
   updateCatalog(runtime, (catalog, { now }) => upsertPerson(catalog, { ...input, id }, now));
 }
 
@@ -20,10 +20,16 @@ export function deletePerson(runtime: Runtime, personId: string): void {
 
 /** Edits the goal with `input.id`, or adds one. Throws when its text is invalid. */
 export function saveGoal(runtime: Runtime, input: { id?: string; reasonText: string }): void {
-  const id = input.id ?? runtime.services.idGenerator.createId();
+  const id = resolveRecordId(runtime, input.id);
   updateCatalog(runtime, (catalog, { now }) => upsertGoal(catalog, { ...input, id }, now));
 }
 
 export function deleteGoal(runtime: Runtime, goalId: string): void {
   updateCatalog(runtime, (catalog, { now }) => deleteRecord(catalog, goalId, now));
+}
+
+/** A record that another device deleted during the edit is saved as a new one, so it is not lost. */
+function resolveRecordId({ services, store }: Runtime, id: string | undefined): string {
+  const isUsable = id !== undefined && !getDeletedIds(store.getState().catalog).has(id);
+  return isUsable ? id : services.idGenerator.createId();
 }

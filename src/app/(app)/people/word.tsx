@@ -1,0 +1,1 @@
+export { WordEditor as default } from '@/features/people/word-editor';
