@@ -25,7 +25,8 @@ export interface FakeSync extends Sync {
   failure: SyncErrorCode | null;
   /** Counts what would use the network: each listing, account lookup and document transfer. */
   requestCount: number;
-  /** Awaited before each request, to add latency or to interleave other work. */
+  latencyMs: number;
+  /** Awaited before each request, so that a test can interleave other work. */
   beforeRequest(): Promise<void>;
 }
 
@@ -49,6 +50,7 @@ export function createFakeSync(account = createFakeCloudAccount()): FakeSync {
 
   async function sendRequest({ isUpload = false } = {}): Promise<void> {
     fake.requestCount += 1;
+    if (fake.latencyMs > 0) await new Promise((resolve) => setTimeout(resolve, fake.latencyMs));
     await fake.beforeRequest();
     const code = fake.availability === 'available' ? fake.failure : fake.availability;
     if (code !== null && (code !== 'storageFull' || isUpload)) {
@@ -63,6 +65,7 @@ export function createFakeSync(account = createFakeCloudAccount()): FakeSync {
     grantsAccess: true,
     failure: null,
     requestCount: 0,
+    latencyMs: 0,
     beforeRequest: () => Promise.resolve(),
     getAvailability: async () => fake.availability,
     getInstallationId: async () => `installation-${installationNumber}`,

@@ -22,7 +22,9 @@ export function SyncRow(): ReactNode {
   const isPro = useAppState(selectIsPro);
 
   if (isPro) return <UnlockedSyncRow />;
-  return <SwitchRow {...ROW_PROPS} isLocked isOn={false} onChange={() => router.push('/pro')} />;
+  return (
+    <SwitchRow {...ROW_PROPS} isLocked isOn={false} onChange={() => router.navigate('/pro')} />
+  );
 }
 
 function UnlockedSyncRow(): ReactNode {

@@ -1,0 +1,1 @@
+export { ReturningUserScreen as default } from '@/features/returning-user/returning-user-screen';
