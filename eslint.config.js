@@ -50,7 +50,15 @@ const missingHermesApis = [
 ].map((api) => ({ ...api, message: HERMES_MESSAGE }));
 
 module.exports = defineConfig([
-  globalIgnores(['android', 'ios', 'build', 'dev/dist', '**/.expo', 'test-results']),
+  globalIgnores([
+    'android',
+    'ios',
+    'build',
+    'assets/generated',
+    'dev/dist',
+    '**/.expo',
+    'test-results',
+  ]),
   expoConfig,
   {
     settings: { 'import/resolver': { typescript: { project: './tsconfig.json' } } },

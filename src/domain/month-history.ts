@@ -3,10 +3,14 @@ import * as v from 'valibot';
 import { getDayOfMonth, type LocalDate } from './dates';
 import { dayCardSchema, daySchema, idSchema, type Day, type DayCard } from './records';
 
+const DAY_KEYS = new Set<unknown>(Array.from({ length: 31 }, (_, index) => String(index + 1)));
+
+const dayKeySchema = v.custom<string>((key) => DAY_KEYS.has(key), 'Expected a day from 1 to 31');
+
 /** One month's records: `cards[habitId][dayOfMonth]` and `days[dayOfMonth]`. */
 export const monthHistorySchema = v.object({
-  cards: v.record(idSchema, v.record(v.string(), dayCardSchema)),
-  days: v.record(v.string(), daySchema),
+  cards: v.record(idSchema, v.record(dayKeySchema, dayCardSchema)),
+  days: v.record(dayKeySchema, daySchema),
 });
 
 export type MonthHistory = v.InferOutput<typeof monthHistorySchema>;

@@ -15,6 +15,9 @@ export type RingKind = (typeof RING_KINDS)[number];
 
 export const PROFILE_ID = 'profile';
 
+/** Unlike `v.number()`, it rejects Infinity, which JSON would store as null. */
+const numberSchema = v.custom<number>(Number.isFinite, 'Expected a finite number');
+
 /** Ids are object keys, so the name of an inherited property such as `constructor` is not one. */
 export const idSchema = v.pipe(
   v.string(),
@@ -26,7 +29,7 @@ export const localDateSchema = v.pipe(
 );
 export const monthKeySchema = v.pipe(v.string(), v.regex(/^\d{4}-(0[1-9]|1[0-2])$/));
 export const weekdayMaskSchema = v.pipe(
-  v.number(),
+  numberSchema,
   v.integer(),
   v.minValue(1, 'Choose at least one day.'),
   v.maxValue(EVERY_DAY),
@@ -37,8 +40,8 @@ export const profileSchema = v.object({
   firstName: nameSchema,
   voice: v.picklist(VOICES),
   personalWord: v.nullable(wordSchema),
-  createdAt: v.number(),
-  updatedAt: v.number(),
+  createdAt: numberSchema,
+  updatedAt: numberSchema,
 });
 
 /** A habit's weekdays derive from its schedule entries, and its archived state from its pauses. */
@@ -51,9 +54,9 @@ export const habitSchema = v.object({
   personId: v.nullable(idSchema),
   reason: v.nullable(reasonSchema),
   kind: v.picklist(['manual', ...RING_KINDS]),
-  sortOrder: v.number(),
-  createdAt: v.number(),
-  updatedAt: v.number(),
+  sortOrder: numberSchema,
+  createdAt: numberSchema,
+  updatedAt: numberSchema,
 });
 
 /** The weekdays of a habit from `fromDate` until its next entry. */
@@ -62,7 +65,7 @@ export const scheduleEntrySchema = v.object({
   habitId: idSchema,
   fromDate: localDateSchema,
   weekdays: weekdayMaskSchema,
-  updatedAt: v.number(),
+  updatedAt: numberSchema,
 });
 
 /** Unscheduled days from `fromDate` up to, but excluding, `toDate`. A null `toDate` has no end. */
@@ -72,47 +75,47 @@ export const pausePeriodSchema = v.object({
   fromDate: localDateSchema,
   toDate: v.nullable(localDateSchema),
   cause: v.picklist(['pause', 'archive', 'proGate']),
-  updatedAt: v.number(),
+  updatedAt: numberSchema,
 });
 
 export const personSchema = v.object({
   id: idSchema,
   name: nameSchema,
   relation: v.picklist(RELATIONS),
-  createdAt: v.number(),
-  updatedAt: v.number(),
+  createdAt: numberSchema,
+  updatedAt: numberSchema,
 });
 
 export const goalSchema = v.object({
   id: idSchema,
   reasonText: reasonSchema,
-  createdAt: v.number(),
-  updatedAt: v.number(),
+  createdAt: numberSchema,
+  updatedAt: numberSchema,
 });
 
 /** Marks a habit, person or goal as deleted. Only importing a file sets `isDeleted` to false. */
 export const tombstoneSchema = v.object({
   recordId: idSchema,
   isDeleted: v.boolean(),
-  updatedAt: v.number(),
+  updatedAt: numberSchema,
 });
 
 /** One habit on one date. Its habit id and date are its keys in a `MonthHistory`. */
 export const dayCardSchema = v.object({
   state: v.picklist(['pending', 'skipped', 'done', 'excused']),
-  skipCount: v.number(),
+  skipCount: numberSchema,
   /** The time of the latest skip, which orders skipped cards in the deck. */
-  skippedAt: v.nullable(v.number()),
+  skippedAt: v.nullable(numberSchema),
   /** Null when the time is unknown, as after a correction or an import. */
-  completedAt: v.nullable(v.number()),
-  updatedAt: v.number(),
+  completedAt: v.nullable(numberSchema),
+  updatedAt: numberSchema,
 });
 
 /** Stored only for a date that the user closed or reopened. */
 export const daySchema = v.object({
   closed: v.boolean(),
-  closedAt: v.nullable(v.number()),
-  updatedAt: v.number(),
+  closedAt: v.nullable(numberSchema),
+  updatedAt: numberSchema,
 });
 
 export type Profile = v.InferOutput<typeof profileSchema>;

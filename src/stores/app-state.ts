@@ -3,9 +3,11 @@ import { EMPTY_CATALOG, type Catalog } from '@/domain/catalog';
 import type { Checkpoint } from '@/domain/checkpoint';
 import type { LocalDate, MonthKey, Timestamp } from '@/domain/dates';
 import type { CardKey, MonthHistory } from '@/domain/month-history';
+import type { Posture } from '@/domain/posture';
 import type { DayCard } from '@/domain/records';
 import { INITIAL_SYNC_STATUS, type SyncStatus } from '@/domain/sync/sync-state';
 import { INITIAL_DEVICE_VALUES, type DeviceValues } from '@/persistence/storage-schema';
+import type { NotificationPermission } from '@/services/notifications';
 
 /** The latest card action, while it can be undone. */
 export interface UndoEntry extends CardKey {
@@ -44,6 +46,9 @@ export interface AppState extends ClockReading, UserState {
   historyRevision: number;
   /** Increases on each return to the foreground, after the clock is read. */
   foregroundCount: number;
+  posture: Posture;
+  /** Null until it has been read. */
+  notificationPermission: NotificationPermission | null;
 }
 
 export const INITIAL_USER_STATE: UserState = {

@@ -11,6 +11,7 @@ import { findRecord } from '@/domain/catalog';
 import { addDays, getMonthKey, type LocalDate, type Timestamp } from '@/domain/dates';
 import { getNextSkippedAt } from '@/domain/deck';
 import { getNextUpdatedAt } from '@/domain/edit-time';
+import { canReadMetric } from '@/domain/health/health-state';
 import { getCard, getDay, setCard, setDay, type CardKey } from '@/domain/month-history';
 import { getDayOutcome } from '@/domain/outcomes';
 import type { DayCard, Habit } from '@/domain/records';
@@ -56,7 +57,7 @@ export async function applyCardAction(
   if (!isBeforeClose) return 'dayClosed';
   if (action === 'done' && habit.kind !== 'manual') return 'ringNotMet';
 
-  const isRingWithoutData = habit.kind !== 'manual' && state.health.permission !== 'granted';
+  const isRingWithoutData = habit.kind !== 'manual' && !canReadMetric(state.health, habit.kind);
   const deferCard = isRingWithoutData ? moveCardToBack : skipCard;
   const card =
     action === 'done'
@@ -108,20 +109,20 @@ export async function correctCard(
 }
 
 /** Closes today. Its unfinished cards count as missed until it is reopened. */
-export function closeDay(runtime: Runtime): void {
-  setDayClosed(runtime, true);
+export function closeDay(runtime: Runtime, closedAt = runtime.services.clock.getTimestamp()): void {
+  setClosedAt(runtime, closedAt);
 }
 
 export function reopenDay(runtime: Runtime): void {
-  setDayClosed(runtime, false);
+  setClosedAt(runtime, null);
 }
 
-function setDayClosed(runtime: Runtime, closed: boolean): void {
+function setClosedAt(runtime: Runtime, closedAt: Timestamp | null): void {
   const { today } = runtime.store.getState();
   const now = runtime.services.clock.getTimestamp();
   updateMonth(runtime, getMonthKey(today), (history) => {
     const updatedAt = getNextUpdatedAt(getDay(history, today), now);
-    return setDay(history, today, { closed, closedAt: closed ? now : null, updatedAt });
+    return setDay(history, today, { closed: closedAt !== null, closedAt, updatedAt });
   });
 }
 

@@ -2,6 +2,7 @@ import { subscribeWithSelector } from 'zustand/middleware';
 import { createStore, type Mutate, type StoreApi } from 'zustand/vanilla';
 
 import type { EditTime } from '@/domain/edit-time';
+import { NO_FOLD_POSTURE } from '@/domain/posture';
 import { createZoneConverter } from '@/domain/time-zones';
 import { createRepository, type Repository } from '@/persistence/repository';
 import type { Clock } from '@/services/clock';
@@ -24,6 +25,8 @@ export function createRuntime(services: Services): Runtime {
     hasSaveFailed: false,
     historyRevision: 0,
     foregroundCount: 0,
+    posture: NO_FOLD_POSTURE,
+    notificationPermission: null,
   };
   const store = createStore<AppState>()(subscribeWithSelector(() => initialState));
 

@@ -28,6 +28,10 @@ export function selectIsPro(state: AppState): boolean {
   return isProActive(state.entitlement, state.now);
 }
 
+export function selectIsOnboarded(state: AppState): boolean {
+  return state.catalog.profile !== null;
+}
+
 /** Returns an empty string before onboarding. */
 export function selectFirstName(state: AppState): string {
   return state.catalog.profile?.firstName ?? '';

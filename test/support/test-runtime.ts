@@ -5,7 +5,8 @@ import { createRuntime, type Runtime } from '@/stores/runtime';
 import { selectDeck, selectHabitSummary } from '@/stores/selectors';
 
 import { createTestServices, type TestServices } from './test-services';
-import { writeSeedData, type SeedData } from '../../dev/scenarios/seed-data';
+import { loadSeed } from '../../dev/scenarios/load-scenario';
+import type { SeedData } from '../../dev/scenarios/seed-data';
 
 export type TestRuntime = Runtime & { services: TestServices };
 
@@ -14,16 +15,12 @@ export async function launchRuntime(
   seed: SeedData | null = {},
   services = createTestServices(),
 ): Promise<TestRuntime> {
-  if (seed) await seedServices(services, seed);
+  if (seed) await loadSeed(services, seed);
   const runtime = { ...createRuntime(services), services };
   await loadStoredData(runtime);
   if (runtime.store.getState().loadStatus === 'ready') await updateCheckpoint(runtime);
   await runtime.repository.flush();
   return runtime;
-}
-
-export async function seedServices(services: TestServices, seed: SeedData) {
-  await writeSeedData(services, seed);
 }
 
 /** Waits for the queued writes, then launches a new runtime on the same services. */

@@ -1,7 +1,11 @@
 import type { Services } from '@/services/services';
 
-import { createFakeLifecycle } from '../../dev/fakes/fake-lifecycle';
+import { createFakeNotifications } from '../../dev/fakes/fake-notifications';
+import { createFakeServices } from '../../dev/fakes/fake-services';
 import { createFakeClock } from '../fakes/fake-clock';
+import { createFakeFiles } from '../fakes/fake-files';
+import { createFakeSharing } from '../fakes/fake-sharing';
+import { FakeTimePicker } from '../fakes/fake-time-picker';
 import { createMemoryStorage } from '../fakes/memory-storage';
 
 /** `idPrefix` keeps the ids of several simulated devices apart. */
@@ -9,9 +13,13 @@ export function createTestServices({ clock = createFakeClock(), idPrefix = 'id' 
   let idCount = 0;
   const entries: { message: string; error: unknown }[] = [];
   const services = {
+    ...createFakeServices(clock),
     clock,
     storage: createMemoryStorage(),
-    lifecycle: createFakeLifecycle(),
+    notifications: createFakeNotifications(clock),
+    TimePicker: FakeTimePicker,
+    files: createFakeFiles(),
+    sharing: createFakeSharing(),
     idGenerator: { createId: () => `${idPrefix}-${++idCount}` },
     logger: {
       entries,

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { HEIGHTS, SPACING } from '@/constants/theme';
+
+import { AppText } from './app-text';
+
+interface LargeTitleProps {
+  title: string;
+  overline?: string;
+  variant?: 'titleLarge' | 'display';
+  accessory?: ReactNode;
+}
+
+/** The header of a tab. */
+export function LargeTitle({
+  title,
+  overline,
+  variant = 'titleLarge',
+  accessory,
+}: LargeTitleProps): ReactNode {
+  return (
+    <View style={styles.header}>
+      <View style={styles.text}>
+        {overline !== undefined && (
+          <AppText variant="overline" color="textSecondary" maxFontSizeMultiplier={1.5}>
+            {overline}
+          </AppText>
+        )}
+        <AppText role="heading" variant={variant}>
+          {title}
+        </AppText>
+      </View>
+      {accessory}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: HEIGHTS.target,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+  },
+  text: { flexShrink: 1 },
+});

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { RADII } from '@/constants/theme';
+import { useTheme } from '@/hooks/use-theme';
+
+interface ProgressBarProps {
+  label: string;
+  /** From 0 to 1. */
+  fraction: number;
+}
+
+export function ProgressBar({ label, fraction }: ProgressBarProps): ReactNode {
+  const { colors } = useTheme();
+  const percent = Math.round(fraction * 100);
+
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={[styles.bar, { backgroundColor: colors.surfaceMuted }]}
+    >
+      <View style={[styles.bar, { width: `${percent}%`, backgroundColor: colors.success }]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { height: 6, borderRadius: RADII.full },
+});

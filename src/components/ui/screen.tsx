@@ -1,0 +1,130 @@
+import { BlurTargetView, BlurView } from 'expo-blur';
+import { useIsFocused } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { createContext, use, useRef, useState, type ReactNode, type Ref } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { MAX_CONTENT_WIDTH, RADII, SCREEN_PADDING, SPACING } from '@/constants/theme';
+import { useTheme } from '@/hooks/use-theme';
+
+const BLUR_SCROLL_OFFSET = 24;
+
+/** How far the content's rounded top edge covers the bottom of a hero. */
+export const HERO_OVERLAP = RADII.poster;
+
+/** The height that the floating tab bar covers, from the bottom of the window. 0 outside tabs. */
+export const TabBarInsetContext = createContext(0);
+
+interface ScreenProps {
+  children: ReactNode;
+  /** Stays above the scrolling content, such as a `TitleBar`. */
+  header?: ReactNode;
+  /** Edge-to-edge artwork that scrolls with the content. It applies the top safe area itself. */
+  hero?: ReactNode;
+  /** Stays below the scrolling content, and above the keyboard. */
+  footer?: ReactNode;
+  scrollRef?: Ref<ScrollView>;
+}
+
+/** Returns the distances from the window's edges that content keeps clear. */
+export function useContentInsets(): { top: number; bottom: number; left: number; right: number } {
+  const insets = useSafeAreaInsets();
+  const tabBarInset = use(TabBarInsetContext);
+  return {
+    ...insets,
+    top: insets.top + SPACING.md,
+    bottom: Math.max(tabBarInset + SPACING.lg, insets.bottom + SPACING.sm),
+  };
+}
+
+/** Owns safe areas, tab-bar clearance, scrolling, keyboard avoidance and the status-bar blur. */
+export function Screen({ children, header, hero, footer, scrollRef }: ScreenProps): ReactNode {
+  const { colors, scheme } = useTheme();
+  const statusBarHeight = useSafeAreaInsets().top;
+  const insets = useContentInsets();
+  const blurTargetRef = useRef<View>(null);
+  const [isScrolled, setIsScrolled] = useState(false);
+
+  const background = { backgroundColor: colors.background };
+  const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
+  const contentInsets = {
+    paddingTop: header ? SPACING.sm : insets.top,
+    paddingBottom: footer ? SPACING.lg : insets.bottom + SPACING.sm,
+  };
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[styles.fill, background]}>
+      {Boolean(hero) && !isScrolled && <HeroStatusBar />}
+      {Boolean(header) && (
+        <View style={[sideInsets, { paddingTop: insets.top, paddingBottom: SPACING.sm }]}>
+          <View style={styles.column}>{header}</View>
+        </View>
+      )}
+      <BlurTargetView ref={blurTargetRef} style={styles.fill}>
+        <ScrollView
+          ref={scrollRef}
+          style={background}
+          contentContainerStyle={styles.grow}
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          scrollEventThrottle={32}
+          onScroll={(event) =>
+            setIsScrolled(event.nativeEvent.contentOffset.y > BLUR_SCROLL_OFFSET)
+          }
+        >
+          {hero}
+          <View
+            style={[
+              styles.grow,
+              background,
+              sideInsets,
+              contentInsets,
+              Boolean(hero) && styles.overHero,
+            ]}
+          >
+            <View style={[styles.column, styles.content]}>{children}</View>
+          </View>
+        </ScrollView>
+      </BlurTargetView>
+      {Boolean(footer) && (
+        <View style={[sideInsets, { paddingTop: SPACING.sm, paddingBottom: insets.bottom }]}>
+          <View style={[styles.column, styles.footer]}>{footer}</View>
+        </View>
+      )}
+      {isScrolled && !header && (
+        <BlurView
+          blurMethod="dimezisBlurViewSdk31Plus"
+          blurTarget={blurTargetRef}
+          intensity={80}
+          tint={scheme}
+          style={[styles.statusBarBlur, { height: statusBarHeight }]}
+        />
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+function HeroStatusBar(): ReactNode {
+  return useIsFocused() ? <StatusBar style="light" /> : null;
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  grow: { flexGrow: 1 },
+  column: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+    paddingHorizontal: SCREEN_PADDING,
+  },
+  content: { flexGrow: 1, gap: SPACING.lg },
+  overHero: {
+    marginTop: -HERO_OVERLAP,
+    paddingTop: SPACING.xl,
+    borderTopLeftRadius: HERO_OVERLAP,
+    borderTopRightRadius: HERO_OVERLAP,
+  },
+  footer: { gap: SPACING.sm },
+  statusBarBlur: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
+});

@@ -1,0 +1,28 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, type ReactNode } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { useRuntime } from '@/stores/runtime-context';
+
+import { ProblemScreen } from './problem-screen';
+
+export function RenderErrorScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
+  const { logger } = useRuntime().services;
+
+  useEffect(() => {
+    logger.logError('Rendering failed', error);
+    SplashScreen.hide();
+  }, [logger, error]);
+
+  return (
+    <ProblemScreen
+      sceneId="falls"
+      word="Oops"
+      title="Something went wrong"
+      message="This screen couldn’t be shown. Your habits and history are safe."
+    >
+      <Button label="Try again" onPress={retry} />
+    </ProblemScreen>
+  );
+}
