@@ -1,0 +1,80 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { Card } from '@/components/ui/card';
+import { IconButton } from '@/components/ui/icon-button';
+import { SPACING } from '@/constants/theme';
+import { addMonths, getMonthKey } from '@/domain/dates';
+import type { HabitSummary } from '@/domain/habit-summary';
+import { useAppState } from '@/stores/runtime-context';
+import { selectHabitSummary, selectIsPro, selectToday } from '@/stores/selectors';
+
+import { CalendarLegend } from './calendar-day';
+import { CalendarGrid } from './calendar-grid';
+import { CalendarIllustration } from './history-illustrations';
+import { PreviewCard } from './preview-card';
+import { formatMonthAndYear } from './trend-text';
+
+/** A habit's calendar, or its locked preview without Pro. */
+export function HabitHistory({ habitId }: { habitId: string }): ReactNode {
+  const isPro = useAppState(selectIsPro);
+  const summary = useAppState((state) => selectHabitSummary(state, habitId));
+
+  if (isPro) return summary && <HabitCalendar summary={summary} />;
+  return (
+    <PreviewCard
+      illustration={<CalendarIllustration />}
+      title="Every day so far"
+      message="See this habit’s calendar and best streak, and correct any day that you forgot to swipe."
+      unlockLabel="Unlock history"
+    />
+  );
+}
+
+function HabitCalendar({ summary: { habit, schedule } }: { summary: HabitSummary }): ReactNode {
+  const today = useAppState(selectToday);
+  const currentMonth = getMonthKey(today);
+  const firstMonth = getMonthKey(schedule.entries[0]?.fromDate ?? today);
+  const [month, setMonth] = useState(currentMonth);
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.header}>
+        <AppText role="heading" aria-live="polite" variant="titleSmall" style={styles.title}>
+          {formatMonthAndYear(month)}
+        </AppText>
+        <IconButton
+          icon="chevronLeft"
+          label="Previous month"
+          variant="plain"
+          isDisabled={month <= firstMonth}
+          onPress={() => setMonth(addMonths(month, -1))}
+        />
+        <IconButton
+          icon="chevronRight"
+          label="Next month"
+          variant="plain"
+          isDisabled={month >= currentMonth}
+          onPress={() => setMonth(addMonths(month, 1))}
+        />
+      </View>
+      <CalendarGrid habit={habit} month={month} />
+      <View style={styles.footer}>
+        <CalendarLegend />
+        <AppText variant="caption" color="textSecondary">
+          {habit.kind === 'manual'
+            ? 'Forgot to swipe? Tap a day to correct it.'
+            : 'These days come from your health data.'}
+        </AppText>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: SPACING.md, paddingTop: SPACING.sm, gap: SPACING.xs },
+  header: { flexDirection: 'row', alignItems: 'center' },
+  title: { flex: 1, paddingStart: SPACING.sm },
+  footer: { gap: SPACING.sm, paddingTop: SPACING.sm, paddingHorizontal: SPACING.sm },
+});
