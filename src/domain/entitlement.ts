@@ -15,6 +15,9 @@ export const entitlementSchema = v.object({
 
 export type Entitlement = v.InferOutput<typeof entitlementSchema>;
 
+/** `family` is any plan that a family member shares. */
+export type EntitlementPlan = NonNullable<Entitlement['plan']>;
+
 /** An entitlement as the store reports it, before the app adds the time of the check. */
 export type StoreEntitlement = Omit<Entitlement, 'lastCheckedAt'>;
 
@@ -33,6 +36,6 @@ export function isProActive(entitlement: Entitlement | null, now: Timestamp): bo
   return now - entitlement.lastCheckedAt <= OFFLINE_VALIDITY_MS;
 }
 
-export function isSubscriptionPlan(plan: Entitlement['plan']): boolean {
+export function isSubscriptionPlan(plan: EntitlementPlan): boolean {
   return plan === 'yearly' || plan === 'monthly';
 }

@@ -37,6 +37,14 @@ export function loadProducts(runtime: Runtime): Promise<Product[] | BillingFailu
   return settleRequest(runtime, 'Product request', runtime.services.billing.getProducts());
 }
 
+/** Resolves with null on success. It has no timeout: the user decides when the page closes. */
+export function openSubscriptionSettings(runtime: Runtime): Promise<BillingFailure | null> {
+  return runtime.services.billing.openSubscriptionSettings().then(
+    () => null,
+    (error: unknown) => reportFailure(runtime, 'Opening subscription settings', error),
+  );
+}
+
 async function checkEntitlement(
   runtime: Runtime,
   request: Promise<StoreEntitlement>,

@@ -1,12 +1,26 @@
-import type { Entitlement } from '@/domain/entitlement';
+import { createSelector } from 'reselect';
+
+import type { EntitlementPlan } from '@/domain/entitlement';
+import { createZoneConverter } from '@/domain/time-zones';
 
 import type { AppState } from './app-state';
 import { selectHabitSummaries, selectIsPro } from './selectors';
 
 /** The plan that grants Pro, or null while the Pro gate is closed. */
-export function selectActivePlan(state: AppState): Entitlement['plan'] {
+export function selectActivePlan(state: AppState): EntitlementPlan | null {
   return selectIsPro(state) ? (state.entitlement?.plan ?? null) : null;
 }
+
+/** The local date on which the paid period ends. Null when unknown, or past as in a grace period. */
+export const selectPeriodEndDate = createSelector(
+  [
+    (state: AppState) => state.entitlement?.expiresAt,
+    (state: AppState) => state.now,
+    (state: AppState) => state.timeZone,
+  ],
+  (expiresAt, now, timeZone) =>
+    expiresAt && expiresAt > now ? createZoneConverter(timeZone).getLocalDate(expiresAt) : null,
+);
 
 /** True when the Pro gate is closed only because the store has not answered for over 7 days. */
 export function selectIsProUnconfirmed(state: AppState): boolean {

@@ -5,7 +5,7 @@ import type {
   AppStoreProduct,
   AppStoreTransaction,
 } from '@/modules/billing/app-store-module';
-import { BillingError, type Billing, type BillingErrorCode } from '@/services/billing';
+import type { Billing, BillingErrorCode } from '@/services/billing';
 
 import {
   chooseEntitlement,

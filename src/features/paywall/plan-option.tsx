@@ -1,0 +1,103 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { Icon } from '@/components/ui/icon';
+import { Touchable } from '@/components/ui/touchable';
+import { RADII, SPACING } from '@/constants/theme';
+import type { Plan, Product } from '@/domain/products';
+import { useTheme } from '@/hooks/use-theme';
+
+import { formatBillingSummary, PLAN_NAMES } from './plan-text';
+
+interface PlanOptionProps {
+  plan: Plan;
+  /** Absent until the store has answered. The row then shows no price. */
+  product?: Product;
+  isSelected: boolean;
+  isDisabled: boolean;
+  onSelect: (plan: Plan) => void;
+}
+
+export function PlanOption({
+  plan,
+  product,
+  isSelected,
+  isDisabled,
+  onSelect,
+}: PlanOptionProps): ReactNode {
+  const { colors } = useTheme();
+  const name = PLAN_NAMES[plan];
+  const rowColors = isSelected
+    ? { backgroundColor: colors.accentContainer, borderColor: colors.accent }
+    : { backgroundColor: colors.surface, borderColor: colors.border };
+  const radioColors = isSelected
+    ? { backgroundColor: colors.primary, borderColor: colors.primary }
+    : { borderColor: colors.placeholder };
+  const skeletonStyle = [styles.skeleton, { backgroundColor: colors.textSecondary }];
+
+  return (
+    <Touchable
+      role="radio"
+      aria-label={
+        product ? `${name} ${product.localizedPrice}, ${formatBillingSummary(product)}` : name
+      }
+      aria-checked={isSelected}
+      disabled={isDisabled}
+      onPress={() => onSelect(plan)}
+      style={[styles.row, rowColors]}
+    >
+      <View style={[styles.radio, radioColors]}>
+        {isSelected && <Icon name="check" size={14} color="onPrimary" strokeWidth={3} />}
+      </View>
+      <View style={styles.text}>
+        <View style={styles.titleRow}>
+          <AppText variant="button">{name}</AppText>
+          {product ? (
+            <AppText variant="button">{product.localizedPrice}</AppText>
+          ) : (
+            <View style={[skeletonStyle, styles.priceSkeleton]} />
+          )}
+        </View>
+        {product ? (
+          <AppText variant="caption" color="textSecondary">
+            {formatBillingSummary(product)}
+          </AppText>
+        ) : (
+          <View style={[skeletonStyle, styles.summarySkeleton]} />
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: 14,
+    paddingVertical: 11,
+    borderWidth: 2,
+    borderRadius: RADII.control,
+  },
+  radio: {
+    width: 22,
+    height: 22,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1.5,
+    borderRadius: RADII.full,
+  },
+  text: { flex: 1 },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
+  skeleton: { height: 11, marginVertical: SPACING.xs, borderRadius: RADII.full, opacity: 0.15 },
+  priceSkeleton: { width: 52 },
+  summarySkeleton: { width: '55%' },
+});

@@ -1,0 +1,101 @@
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { IconButton } from '@/components/ui/icon-button';
+import { Notice } from '@/components/ui/notice';
+import { HERO_OVERLAP, Screen, useContentInsets } from '@/components/ui/screen';
+import { Touchable } from '@/components/ui/touchable';
+import { HEIGHTS, SCREEN_PADDING, SPACING } from '@/constants/theme';
+import { PosterScrim } from '@/features/poster/poster-scrim';
+import { SceneImage } from '@/features/poster/scene-image';
+import { useCloseScreen } from '@/hooks/use-close-screen';
+
+import type { BillingNotice } from './billing-notices';
+import { FeatureGrid } from './feature-grid';
+import type { BillingRequests } from './use-billing-requests';
+
+const HERO_HEIGHT_FRACTION = 0.34;
+
+interface ProLayoutProps {
+  requests: BillingRequests;
+  /** Pinned to the bottom, so that it is visible at any scroll position. */
+  notice: BillingNotice | null;
+  children: ReactNode;
+}
+
+/** What every state of the Pro screen has: the artwork, the feature list and the legal links. */
+export function ProLayout({ requests, notice, children }: ProLayoutProps): ReactNode {
+  const router = useRouter();
+  const { runningRequest, startRestore } = requests;
+
+  return (
+    <Screen hero={<ProHero />} footer={notice && <Notice {...notice} />}>
+      <FeatureGrid />
+      {children}
+      <View style={styles.links}>
+        <FooterLink
+          label={runningRequest === 'restore' ? 'Restoring…' : 'Restore purchases'}
+          isDisabled={runningRequest !== null}
+          onPress={startRestore}
+        />
+        <FooterLink label="Terms" onPress={() => router.navigate('/terms')} />
+        <FooterLink label="Privacy" onPress={() => router.navigate('/privacy')} />
+      </View>
+    </Screen>
+  );
+}
+
+function ProHero(): ReactNode {
+  const closeScreen = useCloseScreen();
+  const insets = useContentInsets();
+  const minHeight = Math.round(useWindowDimensions().height * HERO_HEIGHT_FRACTION);
+  const sidePadding = {
+    paddingLeft: insets.left + SCREEN_PADDING,
+    paddingRight: insets.right + SCREEN_PADDING,
+  };
+
+  return (
+    <View style={[styles.hero, { minHeight }]}>
+      <SceneImage sceneId="summit" verticalPosition={0.2} style={StyleSheet.absoluteFill} />
+      <View style={[styles.closeRow, sidePadding, { paddingTop: insets.top }]}>
+        <IconButton icon="close" label="Close" variant="poster" onPress={closeScreen} />
+      </View>
+      <PosterScrim sceneId="summit" style={[styles.title, sidePadding]}>
+        <AppText role="heading" variant="display" color="posterText">
+          Sundeck Pro
+        </AppText>
+      </PosterScrim>
+    </View>
+  );
+}
+
+interface FooterLinkProps {
+  label: string;
+  onPress: () => void;
+  isDisabled?: boolean;
+}
+
+function FooterLink({ label, onPress, isDisabled = false }: FooterLinkProps): ReactNode {
+  return (
+    <Touchable aria-label={label} disabled={isDisabled} onPress={onPress} style={styles.link}>
+      <AppText variant="label" color="textSecondary">
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { justifyContent: 'space-between' },
+  closeRow: { zIndex: 1 },
+  title: { paddingBottom: HERO_OVERLAP + SPACING.md },
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    marginTop: -SPACING.md,
+  },
+  link: { minHeight: HEIGHTS.target, justifyContent: 'center', paddingHorizontal: 10 },
+});
