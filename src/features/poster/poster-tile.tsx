@@ -4,6 +4,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { RADII, SPACING } from '@/constants/theme';
 import type { SceneId } from '@/domain/scenes';
+import { useTheme } from '@/hooks/use-theme';
 
 import { PosterScrim } from './poster-scrim';
 import { PosterWord } from './poster-word';
@@ -17,6 +18,8 @@ interface PosterTileProps {
   word: string;
   caption?: string;
   wordFontSize?: number;
+  /** Darkens the scene, but not the text. */
+  isDimmed?: boolean;
   /** Sets the size of the tile. */
   style?: StyleProp<ViewStyle>;
   /** Drawn on top of the tile. */
@@ -29,14 +32,19 @@ export function PosterTile({
   word,
   caption,
   wordFontSize = 30,
+  isDimmed = false,
   style,
   children,
 }: PosterTileProps): ReactNode {
+  const { colors } = useTheme();
   const isLarge = wordFontSize >= LARGE_WORD_FONT_SIZE;
 
   return (
     <View style={[styles.tile, style]}>
       <SceneImage sceneId={sceneId} style={StyleSheet.absoluteFill} />
+      {isDimmed && (
+        <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.posterOverlay }]} />
+      )}
       <PosterScrim
         sceneId={sceneId}
         fadeHeight={wordFontSize}

@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { type SharedValue } from 'react-native-reanimated';
+
+import { RADII } from '@/constants/theme';
+import type { CardAction } from '@/domain/cards';
+import { Poster } from '@/features/poster/poster';
+import { useTheme } from '@/hooks/use-theme';
+import { selectCardText } from '@/stores/line-selectors';
+import { useAppState } from '@/stores/runtime-context';
+
+import { CardStatusBadge } from './card-status-badge';
+import type { StackCard } from './stack-cards';
+import { SwipeLabels } from './swipe-labels';
+import type { SwipeArea } from './swipe-rules';
+import { useCardGesture } from './use-card-gesture';
+import { useCardMotion } from './use-card-motion';
+
+interface DeckCardProps {
+  card: StackCard;
+  area: SwipeArea;
+  topSwipeProgress: SharedValue<number>;
+  onSwipe: (action: CardAction) => Promise<boolean>;
+  onTap: () => void;
+}
+
+export function DeckCard({
+  card,
+  area,
+  topSwipeProgress,
+  onSwipe,
+  onTap,
+}: DeckCardProps): ReactNode {
+  const { shadows } = useTheme();
+  const { habit, progress } = card.summary;
+  const { word, line } = useAppState((state) => selectCardText(state, habit.id));
+  const isTop = card.depth === 0 && card.exitAction === null;
+
+  const motion = useCardMotion(card, area.cardWidth, topSwipeProgress);
+  const canComplete = habit.kind === 'manual';
+  const gesture = useCardGesture({ isEnabled: isTop, canComplete, area, motion, onSwipe, onTap });
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <Animated.View
+        testID={isTop ? 'top-card' : undefined}
+        aria-hidden={!isTop}
+        style={[
+          StyleSheet.absoluteFill,
+          styles.card,
+          !isTop && styles.inert,
+          { boxShadow: card.depth === 0 ? shadows.floating : undefined },
+          motion.style,
+        ]}
+      >
+        <Poster
+          sceneId={habit.sceneId}
+          title={habit.title}
+          streak={progress.streak}
+          word={word}
+          line={line}
+          status={<CardStatusBadge summary={card.summary} />}
+          parallax={motion.tilt}
+        />
+        <SwipeLabels swipeProgress={motion.swipeProgress} />
+      </Animated.View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderRadius: RADII.poster, transformOrigin: 'bottom' },
+  inert: { pointerEvents: 'none' },
+});
