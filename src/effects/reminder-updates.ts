@@ -26,9 +26,12 @@ export function startReminderUpdates(runtime: Runtime): Unsubscribe {
         state.timeZone,
         state.foregroundCount,
         state.notificationPermission,
+        state.hasSaveFailed,
         selectVoice(state),
       ],
       async () => {
+        // Reminders follow the stored data, so they wait for the retry of a failed write.
+        if (runtime.store.getState().hasSaveFailed) return;
         await runtime.repository.flush();
         await scheduler.updateReminders();
       },

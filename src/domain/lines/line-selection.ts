@@ -37,17 +37,13 @@ const GENERIC: SlotOption = { id: 'generic', values: {} };
 /** Returns the line of a habit's card today. It is deterministic in the habit id and the date. */
 export function getCardLine(summary: HabitSummary, context: LineContext): string {
   const cardKey = { habitId: summary.habit.id, date: context.today };
-  return renderLine(chooseSlot(summary, context, getSeed(cardKey)), cardKey, context);
+  const seed = hashText(`${cardKey.habitId}:${cardKey.date}`);
+  return renderLine(chooseSlot(summary, context, seed), cardKey, context);
 }
 
-/** Returns a line that is safe on a lock screen and on any date: its only token is the name. */
+/** Returns a generic line, which reveals nothing on a lock screen and is true on any date. */
 export function getReminderLine(cardKey: CardKey, style: LineStyle): string {
-  const slot = chooseOption([GREETING, GENERIC], getSeed(cardKey)) ?? GENERIC;
-  return renderLine(slot, cardKey, style);
-}
-
-function getSeed({ habitId, date }: CardKey): number {
-  return hashText(`${habitId}:${date}`);
+  return renderLine(GENERIC, cardKey, style);
 }
 
 /** Precedence: the skip nag, the habit's own person or reason, then a seeded choice. */
