@@ -5,6 +5,7 @@ import { mkdir, rm, writeFile } from 'node:fs/promises';
 
 import { SCENE_IDS, type SceneId } from '@/domain/scenes';
 
+import { buildCompanionAssets } from './companion-assets';
 import { renderIcon, renderLogo, renderSilhouette } from './icons';
 import { convertScene, renderScene } from './scenes';
 
@@ -46,6 +47,7 @@ async function buildAssets(): Promise<void> {
   await rm(OUTPUT_DIRECTORY, { recursive: true, force: true });
   await mkdir(`${OUTPUT_DIRECTORY}/scenes`, { recursive: true });
   await Promise.all([...SCENE_IDS.map(writeScene), writeIcons()]);
+  await buildCompanionAssets(ADAPTIVE_ICON_EXTENT);
 }
 
 buildAssets().catch((error: unknown) => {

@@ -1,17 +1,16 @@
-import { requireCompanionsModule } from '@/modules/companions';
+import { companionsModule } from '@/modules/companions';
 import type { Companions } from '@/services/companions';
 
 export function createNativeCompanions(): Companions {
-  const nativeModule = requireCompanionsModule();
   return {
-    publishSnapshot: (json) => nativeModule.publishSnapshot(json),
+    publishSnapshot: (json) => companionsModule.publishSnapshot(json),
     async listQueuedCommands() {
-      const jsonById = await nativeModule.readQueuedCommands();
+      const jsonById = await companionsModule.readQueuedCommands();
       return Object.entries(jsonById).map(([id, json]) => ({ id, json }));
     },
-    acknowledgeCommands: (ids) => nativeModule.acknowledgeCommands(ids),
+    acknowledgeCommands: (ids) => companionsModule.acknowledgeCommands(ids),
     subscribeToCommands(listener) {
-      const subscription = nativeModule.addListener('onCommandsQueued', listener);
+      const subscription = companionsModule.addListener('onCommandsQueued', listener);
       return () => subscription.remove();
     },
   };

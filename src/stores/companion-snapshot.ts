@@ -27,9 +27,9 @@ const NOTICES = {
   noHabits: { sceneId: 'balloons', word: 'Begin', title: 'Add a habit on your phone' },
   restDay: { sceneId: 'lake', word: 'Rest', title: 'Nothing is due today' },
   allDone: { sceneId: 'summit', word: 'Done', title: 'That was every card' },
-  closed: { sceneId: 'aurora', word: 'Closed', title: 'See you tomorrow' },
+  closed: { sceneId: 'dunes', word: 'Closed', title: 'See you tomorrow' },
   moreCards: { sceneId: 'coast', word: 'More', title: 'Open Sundeck on your phone' },
-  locked: { sceneId: 'dunes', word: 'Pro', title: 'Unlock cards in the phone app' },
+  locked: { sceneId: 'aurora', word: 'Pro', title: 'Unlock cards in the phone app' },
 } satisfies Record<string, CompanionPoster>;
 
 /** Holds only the word, title and scene of a card: never its line, person, reason or step count. */

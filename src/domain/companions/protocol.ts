@@ -30,7 +30,7 @@ export const companionDaySchema = v.object({
   date: localDateSchema,
   weekday: v.string(),
   doneCount: integerSchema,
-  /** At 0, a widget shows only `notice`. */
+  /** At 0, a companion shows no counts. */
   dueCount: integerSchema,
   /** The text under the counts, indexed by the number of `cards` that queued commands complete. */
   captions: v.array(v.string()),

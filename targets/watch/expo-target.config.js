@@ -1,0 +1,9 @@
+/** @type {import('@bacons/apple-targets/app.plugin').ConfigFunction} */
+module.exports = (config) => ({
+  type: 'watch',
+  name: 'SundeckWatch',
+  displayName: config.name,
+  bundleIdentifier: '.watchkitapp',
+  deploymentTarget: '10.0',
+  icon: '../../assets/generated/icon.png',
+});
