@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { UNDO_WINDOW_MS } from '@/domain/cards';
 import {
   cardCommandJsonSchema,
   isCreatedAfterMidnight,
@@ -77,6 +78,9 @@ async function applyCommand(runtime: Runtime, command: CardCommand): Promise<voi
   const createdAt = action === 'done' ? Math.min(command.createdAt, now) : command.createdAt;
   const result = await applyCardAction(runtime, { habitId, date, action, createdAt });
   if (result !== 'applied') return;
+
+  // Undo would otherwise revert a swipe from hours ago, possibly of a card that Today does not show.
+  if (now - createdAt >= UNDO_WINDOW_MS) runtime.store.setState({ undo: null });
 
   const appliedIds = [...runtime.store.getState().settings.appliedCommandIds, id];
   updateSettings(runtime, { appliedCommandIds: appliedIds.slice(-MAX_APPLIED_ID_COUNT) });
