@@ -9,6 +9,12 @@ import { RADII } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
 import { AppSection, type AppSectionProps } from './app-section';
+import { BillingSection } from './billing-section';
+import { CompanionsSection } from './companions-section';
+import { HealthSection } from './health-section';
+import { HingeSection } from './hinge-section';
+import { NotificationsSection } from './notifications-section';
+import { SyncSection } from './sync-section';
 
 export function DevPanel({ services, onRelaunch }: AppSectionProps): ReactNode {
   const { colors } = useTheme();
@@ -34,6 +40,12 @@ export function DevPanel({ services, onRelaunch }: AppSectionProps): ReactNode {
     <SafeAreaProvider style={StyleSheet.absoluteFill}>
       <Screen header={<LargeTitle title="Dev panel" accessory={closeButton} />}>
         <AppSection services={services} onRelaunch={onRelaunch} />
+        <BillingSection billing={services.billing} />
+        <NotificationsSection services={services} />
+        <HealthSection services={services} />
+        <HingeSection services={services} />
+        <CompanionsSection services={services} />
+        <SyncSection services={services} />
       </Screen>
     </SafeAreaProvider>
   );

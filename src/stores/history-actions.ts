@@ -13,20 +13,23 @@ import { loadMonth, readMonth } from './month-loading';
 import { updateMonth, updateSettings } from './record-writes';
 import type { Runtime } from './runtime';
 import { selectSchedules } from './selectors';
+import { createProgressReporter } from './time-slicing';
 
 /**
- * Brings the checkpoint up to the end of the previous month. It handles one month between two
- * storage reads, so swipes run in between, and it stops when `historyRevision` changes.
+ * Brings the checkpoint up to the end of the previous month. It yields between months, so that
+ * swipes are not blocked, and stops when `historyRevision` changes.
  */
 export async function updateCheckpoint(runtime: Runtime): Promise<void> {
   const { repository, services, store } = runtime;
   const state = store.getState();
   const requiredMonth = getRequiredThroughMonth(state.today);
+  const reportProgress = createProgressReporter(services.clock);
   let checkpoint = getStartingCheckpoint(state);
 
   try {
     while (checkpoint.throughMonth < requiredMonth) {
       const history = await readMonth(runtime, addMonths(checkpoint.throughMonth, 1));
+      await reportProgress(0);
       if (store.getState().historyRevision !== state.historyRevision) return;
       checkpoint = advanceCheckpoint(checkpoint, selectSchedules(state), history);
     }

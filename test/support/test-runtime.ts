@@ -1,4 +1,5 @@
 import type { LocalDate } from '@/domain/dates';
+import { applyCardAction } from '@/stores/deck-actions';
 import { updateCheckpoint } from '@/stores/history-actions';
 import { loadStoredData, refreshClock } from '@/stores/launch-actions';
 import { createRuntime, type Runtime } from '@/stores/runtime';
@@ -45,4 +46,24 @@ export function getSummary(runtime: Runtime, habitId: string) {
 /** Returns the titles of the unfinished cards, top card first. */
 export function getDeckTitles(runtime: Runtime) {
   return selectDeck(runtime.store.getState()).remaining.map(({ habit }) => habit.title);
+}
+
+export function getStreak(runtime: Runtime, habitId: string) {
+  return getSummary(runtime, habitId).progress.streak;
+}
+
+export function completeToday(runtime: Runtime, habitId: string) {
+  return applyCardAction(runtime, {
+    habitId,
+    date: runtime.store.getState().today,
+    action: 'done',
+  });
+}
+
+export function skipToday(runtime: Runtime, habitId: string) {
+  return applyCardAction(runtime, {
+    habitId,
+    date: runtime.store.getState().today,
+    action: 'skip',
+  });
 }

@@ -1,11 +1,12 @@
 import { BlurTargetView, BlurView } from 'expo-blur';
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { createContext, use, useRef, useState, type ReactNode, type Ref } from 'react';
+import { createContext, use, useRef, useState, type ReactNode, type RefObject } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_CONTENT_WIDTH, RADII, SCREEN_PADDING, SPACING } from '@/constants/theme';
+import { useScrollToFocusedInput } from '@/hooks/use-scroll-to-focused-input';
 import { useTheme } from '@/hooks/use-theme';
 
 const BLUR_SCROLL_OFFSET = 24;
@@ -24,7 +25,7 @@ interface ScreenProps {
   hero?: ReactNode;
   /** Stays below the scrolling content, and above the keyboard. */
   footer?: ReactNode;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
 }
 
 /** Returns the distances from the window's edges that content keeps clear. */
@@ -44,7 +45,16 @@ export function Screen({ children, header, hero, footer, scrollRef }: ScreenProp
   const statusBarHeight = useSafeAreaInsets().top;
   const insets = useContentInsets();
   const blurTargetRef = useRef<View>(null);
+  const defaultScrollRef = useRef<ScrollView>(null);
+  const scrollViewRef = scrollRef ?? defaultScrollRef;
+  const scrollOffsetRef = useRef(0);
   const [isScrolled, setIsScrolled] = useState(false);
+  useScrollToFocusedInput(scrollViewRef, scrollOffsetRef);
+
+  function trackScrollOffset(offset: number): void {
+    scrollOffsetRef.current = offset;
+    setIsScrolled(offset > BLUR_SCROLL_OFFSET);
+  }
 
   const background = { backgroundColor: colors.background };
   const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
@@ -63,15 +73,13 @@ export function Screen({ children, header, hero, footer, scrollRef }: ScreenProp
       )}
       <BlurTargetView ref={blurTargetRef} style={styles.fill}>
         <ScrollView
-          ref={scrollRef}
+          ref={scrollViewRef}
           style={background}
           contentContainerStyle={styles.grow}
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
           scrollEventThrottle={32}
-          onScroll={(event) =>
-            setIsScrolled(event.nativeEvent.contentOffset.y > BLUR_SCROLL_OFFSET)
-          }
+          onScroll={(event) => trackScrollOffset(event.nativeEvent.contentOffset.y)}
         >
           {hero}
           <View

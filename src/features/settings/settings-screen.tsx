@@ -14,6 +14,7 @@ import { selectFirstName, selectIsPro, selectVoice } from '@/stores/selectors';
 /** The parts that other features supply. */
 interface SettingsScreenProps {
   proBanner: ReactNode;
+  reminderNotice: ReactNode;
   healthRows: ReactNode;
   syncRow: ReactNode;
   purchaseRows: ReactNode;
@@ -21,6 +22,7 @@ interface SettingsScreenProps {
 
 export function SettingsScreen({
   proBanner,
+  reminderNotice,
   healthRows,
   syncRow,
   purchaseRows,
@@ -34,6 +36,7 @@ export function SettingsScreen({
     <Screen>
       <LargeTitle title="Settings" />
       {proBanner}
+      {reminderNotice}
       <SettingsGroup title="Your cards">
         <ListRow
           icon="person"

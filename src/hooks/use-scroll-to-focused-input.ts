@@ -1,0 +1,24 @@
+import { useEffect, type RefObject } from 'react';
+import { Keyboard, TextInput, type ScrollView } from 'react-native';
+
+/** Leaves room for the field's error message. */
+const BOTTOM_MARGIN = 48;
+
+/** iOS does not scroll to the focused field when the keyboard shrinks its scroll view. */
+export function useScrollToFocusedInput(
+  scrollRef: RefObject<ScrollView | null>,
+  scrollOffsetRef: RefObject<number>,
+): void {
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () => {
+      const inputBounds = TextInput.State.currentlyFocusedInput()?.getBoundingClientRect();
+      const viewportBounds = scrollRef.current?.getNativeScrollRef()?.getBoundingClientRect();
+      if (!inputBounds || !viewportBounds) return;
+
+      const hiddenHeight = inputBounds.bottom + BOTTOM_MARGIN - viewportBounds.bottom;
+      const distance = Math.min(hiddenHeight, inputBounds.top - viewportBounds.top);
+      if (distance > 0) scrollRef.current?.scrollTo({ y: scrollOffsetRef.current + distance });
+    });
+    return () => subscription.remove();
+  }, [scrollRef, scrollOffsetRef]);
+}
