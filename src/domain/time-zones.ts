@@ -1,3 +1,5 @@
+import { lruMemoize } from 'reselect';
+
 import { MS_PER_DAY, type LocalDate, type Timestamp } from './dates';
 
 /** A wall-clock time as `HH:mm`. */
@@ -11,17 +13,22 @@ export interface ZoneConverter {
   getTimestamp(date: LocalDate, time: LocalTime): Timestamp;
 }
 
-/** Constructing an `Intl.DateTimeFormat` is slow, so reuse the converter within a loop. */
+// Constructing a formatter costs far more than using it, so the latest one is reused.
+const getFormatter = lruMemoize(
+  (timeZone: string) =>
+    new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+      hour: '2-digit',
+      minute: '2-digit',
+      hourCycle: 'h23',
+    }),
+);
+
 export function createZoneConverter(timeZone: string): ZoneConverter {
-  const formatter = new Intl.DateTimeFormat('en-US', {
-    timeZone,
-    year: 'numeric',
-    month: '2-digit',
-    day: '2-digit',
-    hour: '2-digit',
-    minute: '2-digit',
-    hourCycle: 'h23',
-  });
+  const formatter = getFormatter(timeZone);
 
   function getWallClock(timestamp: Timestamp): { date: LocalDate; time: LocalTime } {
     const parts = formatter.formatToParts(timestamp);
