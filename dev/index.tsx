@@ -1,5 +1,6 @@
 // expo-router reads the address when it is imported, so the launch options are consumed first.
 import './launch-options';
+import './preview.css';
 
 import { registerRootComponent } from 'expo';
 
