@@ -19,5 +19,5 @@ export function closeDayOnFold(runtime: Runtime, foldedAt: Timestamp): void {
   const wasDeckEmpty =
     deck.remaining.length === 0 &&
     deck.completed.every(({ card }) => (card.completedAt ?? card.updatedAt) <= foldedAt);
-  if (wasDeckEmpty) closeDay(runtime);
+  if (wasDeckEmpty) closeDay(runtime, foldedAt);
 }

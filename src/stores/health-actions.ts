@@ -4,6 +4,7 @@ import { advanceCatchUpDate, listCatchUpDates } from '@/domain/health/catch-up';
 import {
   canReadMetric,
   HEALTH_METRICS,
+  isHealthEnabled,
   type HealthMetric,
   type HealthState,
 } from '@/domain/health/health-state';
@@ -11,7 +12,7 @@ import { ringGoalsSchema, type GoalRingKind } from '@/domain/health/ring-goals';
 import { RING_KINDS, type RingKind } from '@/domain/records';
 import type { SnapshotQuery } from '@/services/health';
 
-import { selectEnabledMetrics } from './health-selectors';
+import { selectEnabledMetrics, selectReadableMetrics } from './health-selectors';
 import { saveDeviceValue } from './record-writes';
 import {
   completeMetRings,
@@ -19,11 +20,11 @@ import {
   skipUnreadableRingCards,
   updateRingHabits,
 } from './ring-card-actions';
-import type { Runtime } from './runtime';
+import { logFailure, type Runtime } from './runtime';
 import { selectIsPro } from './selectors';
 
-/** After `unavailable` or `failed`, the setting stays off. */
-export type HealthConnectionResult = 'granted' | 'denied' | 'unavailable' | 'failed';
+/** The setting is on after `granted` and `denied`, and unchanged otherwise. */
+export type HealthConnectionResult = 'granted' | 'denied' | 'unavailable' | 'failed' | 'needsPro';
 
 /** Asks for permission to read steps, and turns steps on. */
 export function enableSteps(runtime: Runtime): Promise<HealthConnectionResult> {
@@ -35,9 +36,7 @@ export function disableSteps(runtime: Runtime): void {
 }
 
 /** Asks for permission and turns ring cards on. The app's first prompt includes steps. */
-export async function enableRingCards(
-  runtime: Runtime,
-): Promise<HealthConnectionResult | 'needsPro'> {
+export async function enableRingCards(runtime: Runtime): Promise<HealthConnectionResult> {
   const state = runtime.store.getState();
   if (!selectIsPro(state)) return 'needsPro';
 
@@ -48,6 +47,15 @@ export async function enableRingCards(
 
 export function disableRingCards(runtime: Runtime): void {
   updateHealth(runtime, { ringCardsEnabled: false });
+}
+
+/** Asks again for permission to read every metric that is switched on. */
+export function reconnectHealth(runtime: Runtime): Promise<HealthConnectionResult> {
+  return connectMetrics(runtime, selectEnabledMetrics(runtime.store.getState()), {});
+}
+
+export function openHealthSettings(runtime: Runtime): void {
+  logFailure(runtime, 'Opening the health settings', runtime.services.health.openSettings());
 }
 
 export function setRingEnabled(runtime: Runtime, kind: RingKind, isEnabled: boolean): void {
@@ -67,7 +75,10 @@ export function setRingGoal(runtime: Runtime, kind: GoalRingKind, goal: number):
  * false when a read failed, which keeps the last snapshot.
  */
 export async function refreshHealth(runtime: Runtime): Promise<boolean> {
-  if (!isHealthEnabled(runtime)) return true;
+  const { health } = runtime.store.getState();
+  // While an update is required, the user can install it at any time.
+  if (!isHealthEnabled(health) && health.availability !== 'updateRequired') return true;
+
   try {
     await refreshAccess(runtime);
     skipUnreadableRingCards(runtime);
@@ -105,14 +116,14 @@ async function connectMetrics(
 async function refreshAccess(runtime: Runtime): Promise<void> {
   const { health } = runtime.services;
   const availability = await health.getAvailability();
-  saveReadResult(runtime, { availability });
+  updateHealth(runtime, { availability });
   if (availability === 'available') saveReadResult(runtime, { access: await health.getAccess() });
 }
 
 async function refreshSnapshot(runtime: Runtime): Promise<void> {
   const state = runtime.store.getState();
   const { health, today } = state;
-  const metrics = selectEnabledMetrics(state).filter((metric) => canReadMetric(health, metric));
+  const metrics = selectReadableMetrics(state);
   if (metrics.length === 0) return;
 
   const query = { metrics, goals: health.goals };
@@ -135,20 +146,15 @@ async function catchUpRings(runtime: Runtime, query: SnapshotQuery): Promise<voi
   saveReadResult(runtime, { catchUpFromDate });
 }
 
-function isHealthEnabled({ store }: Runtime): boolean {
-  const { stepsEnabled, ringCardsEnabled } = store.getState().health;
-  return stepsEnabled || ringCardsEnabled;
-}
-
 /** Discards the result of a read that ends after health was turned off or all data was deleted. */
 function saveReadResult(runtime: Runtime, changes: Partial<HealthState>): void {
-  if (isHealthEnabled(runtime)) updateHealth(runtime, changes);
+  if (isHealthEnabled(runtime.store.getState().health)) updateHealth(runtime, changes);
 }
 
 function updateHealth(runtime: Runtime, changes: Partial<HealthState>): void {
   const previousHealth = runtime.store.getState().health;
   const health = { ...previousHealth, ...changes };
-  if (!health.stepsEnabled && !health.ringCardsEnabled) health.snapshot = null;
+  if (!isHealthEnabled(health)) health.snapshot = null;
   if (JSON.stringify(health) === JSON.stringify(previousHealth)) return;
 
   saveDeviceValue(runtime, 'health', health);

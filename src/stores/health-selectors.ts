@@ -7,6 +7,7 @@ import {
   type HealthState,
 } from '@/domain/health/health-state';
 import { getRingProgress } from '@/domain/health/ring-progress';
+import type { HealthSnapshot } from '@/domain/health/snapshot';
 import type { RingKind } from '@/domain/records';
 
 import type { AppState } from './app-state';
@@ -16,10 +17,18 @@ export function selectHealth(state: AppState): HealthState {
   return state.health;
 }
 
+export function selectAreRingCardsOn(state: AppState): boolean {
+  return state.health.ringCardsEnabled && selectIsPro(state);
+}
+
+export function selectTodaySnapshot({ health, today }: AppState): HealthSnapshot | null {
+  return health.snapshot?.date === today ? health.snapshot : null;
+}
+
 /** Null when steps are off, not permitted or unknown for today. */
-export function selectTodaySteps({ health, today }: AppState): number | null {
-  if (!health.stepsEnabled || !canReadMetric(health, 'steps')) return null;
-  return health.snapshot?.date === today ? health.snapshot.steps : null;
+export function selectTodaySteps(state: AppState): number | null {
+  if (!selectReadableMetrics(state).includes('steps')) return null;
+  return selectTodaySnapshot(state)?.steps ?? null;
 }
 
 export const selectRingProgress = createSelector(
@@ -27,11 +36,16 @@ export const selectRingProgress = createSelector(
   getRingProgress,
 );
 
-/** The metrics that the app reads. Rings are included only while the Pro gate is open. */
+/** The metrics that are switched on. Rings are included only while the Pro gate is open. */
 export const selectEnabledMetrics = createSelector(
   [selectHealth, selectIsPro],
   (health, isPro): HealthMetric[] => {
     const rings = isPro ? listEnabledRings(health) : [];
     return health.stepsEnabled ? ['steps', ...rings] : rings;
   },
+);
+
+export const selectReadableMetrics = createSelector(
+  [selectHealth, selectEnabledMetrics],
+  (health, metrics) => metrics.filter((metric) => canReadMetric(health, metric)),
 );

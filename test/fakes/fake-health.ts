@@ -22,7 +22,7 @@ export interface FakeActivity {
 export interface FakeHealth extends Health {
   availability: HealthAvailability;
   /** The user's answer, which applies to every metric at once. */
-  permission: 'granted' | 'denied';
+  permission: 'granted' | 'denied' | 'notRequested';
   unsupportedRings: RingKind[];
   isReadFailing: boolean;
   /** The metrics of each permission prompt so far. */

@@ -45,6 +45,10 @@ export const INITIAL_HEALTH_STATE: HealthState = {
   catchUpFromDate: null,
 };
 
+export function isHealthEnabled(health: HealthState): boolean {
+  return health.stepsEnabled || health.ringCardsEnabled;
+}
+
 /** Returns the rings that are switched on and that the device can supply. */
 export function listEnabledRings(health: HealthState): RingKind[] {
   if (!health.ringCardsEnabled) return [];

@@ -1,12 +1,14 @@
 import * as v from 'valibot';
 
 /** The rings whose goal the user sets in the app, for a health store that has no goals. */
+export const GOAL_RING_KINDS = ['ring_move', 'ring_exercise'] as const;
+
+export type GoalRingKind = (typeof GOAL_RING_KINDS)[number];
+
 export const RING_GOAL_RANGES = {
   ring_move: { min: 50, max: 3000, step: 50, unit: 'kcal' },
   ring_exercise: { min: 5, max: 240, step: 5, unit: 'min' },
 } as const;
-
-export type GoalRingKind = keyof typeof RING_GOAL_RANGES;
 
 function createGoalSchema(kind: GoalRingKind): v.GenericSchema<number> {
   const { min, max } = RING_GOAL_RANGES[kind];

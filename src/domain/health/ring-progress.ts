@@ -34,6 +34,6 @@ export function getRingProgress(
   return {
     status: isMet ? 'met' : 'inProgress',
     fraction: Math.min(1, reading.value / reading.goal),
-    label: `${value.toLocaleString()} of ${goal.toLocaleString()} ${reading.unit}`,
+    label: `${value.toLocaleString('en-US')} of ${goal.toLocaleString('en-US')} ${reading.unit}`,
   };
 }

@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+
+import { SwitchRow } from '@/components/ui/list-row';
+import { disableRingCards, enableRingCards } from '@/stores/health-actions';
+import { selectAreRingCardsOn } from '@/stores/health-selectors';
+import { useAppState, useRuntime } from '@/stores/runtime-context';
+import { selectIsPro } from '@/stores/selectors';
+
+import { useHealthConnection } from './use-health-connection';
+
+export function RingCardsSwitch(): ReactNode {
+  const runtime = useRuntime();
+  const isPro = useAppState(selectIsPro);
+  const isOn = useAppState(selectAreRingCardsOn);
+  const { isConnecting, errorMessage, startConnection } = useHealthConnection(enableRingCards);
+
+  return (
+    <SwitchRow
+      icon="rings"
+      label="Activity-ring cards"
+      description={errorMessage}
+      isLocked={!isPro}
+      isBusy={isConnecting}
+      isOn={isOn}
+      onChange={isOn ? () => disableRingCards(runtime) : startConnection}
+    />
+  );
+}
