@@ -2,7 +2,7 @@ import type { Timestamp } from '@/domain/dates';
 import { CLOSED_POSTURE, NO_FOLD_POSTURE, type Fold, type Posture } from '@/domain/posture';
 import type { FoldFrame, HingeEvent, WindowLayout } from '@/modules/hinge';
 
-// Between the two angles the state is kept, so that a trembling hinge does not open and close.
+// Between the two angles the state is kept, so that sensor noise causes no transition.
 const MAX_CLOSED_DEGREES = 10;
 const MIN_OPEN_DEGREES = 30;
 
@@ -64,13 +64,21 @@ function markClosed(state: HingeState, timestamp: Timestamp): HingeState {
   return { ...state, isClosed: true, closeDeadline: -Infinity, lastClosedAt };
 }
 
+/** A flip phone that lies flat is an ordinary phone, so its horizontal fold is ignored. */
 function findFold(layout: WindowLayout): Fold | null {
-  const folds = layout.foldFrames.map(toFold);
+  const folds = layout.foldFrames
+    .filter((frame) => frame.isSeparating || isVertical(frame))
+    .map(toFold);
   return folds.find((fold) => getSmallerPageSize(fold, layout) >= MIN_PAGE_SIZE) ?? null;
 }
 
-function toFold({ x, y, width, height }: FoldFrame): Fold {
-  return { orientation: height > width ? 'vertical' : 'horizontal', x, y, width, height };
+function isVertical(frame: FoldFrame): boolean {
+  return frame.height > frame.width;
+}
+
+function toFold(frame: FoldFrame): Fold {
+  const { x, y, width, height } = frame;
+  return { orientation: isVertical(frame) ? 'vertical' : 'horizontal', x, y, width, height };
 }
 
 function getSmallerPageSize(fold: Fold, { windowWidth, windowHeight }: WindowLayout): number {

@@ -1,9 +1,10 @@
-import { hingeModule } from '@/modules/hinge';
+import { requireHingeModule } from '@/modules/hinge';
 import type { Hinge } from '@/services/hinge';
 
 import { getPosture, INITIAL_HINGE_STATE, reduceHingeEvent } from './hinge-state';
 
 export function createHinge(): Hinge {
+  const hingeModule = requireHingeModule();
   return {
     subscribe(listener) {
       let state = INITIAL_HINGE_STATE;
