@@ -1,0 +1,1 @@
+export { ChooseFourScreen as default } from '@/features/habits/list/choose-four-screen';

@@ -1,0 +1,1 @@
+export { FirstHabitScreen as default } from '@/features/onboarding/first-habit-screen';

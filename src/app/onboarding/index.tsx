@@ -1,0 +1,1 @@
+export { NameStepScreen as default } from '@/features/onboarding/name-step-screen';
