@@ -35,6 +35,7 @@ export function captureState(
     async function emulateDevice({ width, height, insets }: Device) {
       await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
       await page.setViewportSize({ width, height });
+      await page.evaluate(() => new Promise(requestAnimationFrame));
     }
 
     await emulateDevice(devices[0]);
