@@ -1,0 +1,101 @@
+import * as v from 'valibot';
+
+import type { DateOrder } from '@/domain/backup/date-parsing';
+import type { WeekdayChoices } from '@/domain/backup/history-catalog';
+import { parseImportFile, type ImportContent } from '@/domain/backup/import-content';
+import { ImportError } from '@/domain/backup/import-error';
+import { MAX_IMPORT_BYTES } from '@/domain/backup/import-limits';
+import {
+  clearTombstones,
+  countMonthCompletions,
+  mergeImportedMonth,
+} from '@/domain/backup/import-merge';
+import { buildImportRecords } from '@/domain/backup/import-records';
+import { findRecord, getDeletedIds } from '@/domain/catalog';
+import type { MonthKey } from '@/domain/dates';
+import { mergeCatalogs } from '@/domain/merge';
+import { removeHabitCards, type MonthHistory } from '@/domain/month-history';
+import { weekdayMaskSchema } from '@/domain/records';
+import type { PickedFile } from '@/services/files';
+
+import { getLoadedMonth, loadMonth } from './month-loading';
+import { updateCatalog, updateMonth } from './record-writes';
+import { getEditTime, type Runtime } from './runtime';
+import { createProgressReporter, runProgressTask, type ProgressListener } from './time-slicing';
+
+const weekdayChoicesSchema = v.record(v.string(), weekdayMaskSchema);
+
+/** What the import added to the device. Both counts are 0 when the file was imported before. */
+export interface ImportResult {
+  habitCount: number;
+  completionCount: number;
+}
+
+/** Opens the file picker, after removing the copy of any file that was picked before. */
+export async function pickImportFile({ services }: Runtime): Promise<PickedFile | null> {
+  await services.files.removeTemporaryFiles();
+  return services.files.pickFile();
+}
+
+/** Parses `file` and writes nothing. Rejects with `ImportError` or `AmbiguousDateError`. */
+export async function readImportFile(
+  runtime: Runtime,
+  file: PickedFile,
+  dateOrder: DateOrder | null = null,
+  onProgress?: ProgressListener,
+): Promise<ImportContent> {
+  if (file.byteCount > MAX_IMPORT_BYTES) throw new ImportError({ code: 'tooLarge' });
+
+  const { today } = runtime.store.getState();
+  const task = parseImportFile(await file.readBytes(), { today, dateOrder });
+  return runProgressTask(task, createProgressReporter(runtime.services.clock, onProgress));
+}
+
+/**
+ * Merges `content` into the device's records, and resolves when they are stored. New habits appear
+ * only with the last write, so an interrupted import shows no partial habit and can be repeated.
+ */
+export async function applyImport(
+  runtime: Runtime,
+  content: ImportContent,
+  weekdayChoices: WeekdayChoices = {},
+  onProgress?: ProgressListener,
+): Promise<ImportResult> {
+  v.assert(weekdayChoicesSchema, weekdayChoices);
+  const reportProgress = createProgressReporter(runtime.services.clock, onProgress);
+  const localCatalog = runtime.store.getState().catalog;
+  const task = buildImportRecords(content, localCatalog, weekdayChoices, getEditTime(runtime));
+  const imported = await runProgressTask(task, () => reportProgress(0));
+
+  // Undo would restore a card from before the import, and a tombstone would purge imported cards.
+  runtime.store.setState({ undo: null });
+  updateCatalog(runtime, (catalog, { now }) => clearTombstones(catalog, imported.catalog, now));
+
+  let completionCount = 0;
+  for (const [index, [month, history]] of [...imported.months].entries()) {
+    completionCount += await importMonth(runtime, month, history);
+    await reportProgress((index + 1) / imported.months.size);
+  }
+
+  updateCatalog(runtime, (catalog) => mergeCatalogs(catalog, imported.catalog));
+  await runtime.repository.flush();
+  const newHabits = imported.catalog.habits.filter(
+    ({ id }) => !findRecord(localCatalog.habits, id),
+  );
+  return { habitCount: newHabits.length, completionCount };
+}
+
+/** Returns the number of completions that the month gained. */
+async function importMonth(
+  runtime: Runtime,
+  month: MonthKey,
+  imported: MonthHistory,
+): Promise<number> {
+  await loadMonth(runtime, month);
+  const local = getLoadedMonth(runtime, month);
+  const deletedIds = getDeletedIds(runtime.store.getState().catalog);
+  const merged = mergeImportedMonth(local, removeHabitCards(imported, deletedIds));
+  updateMonth(runtime, month, () => merged);
+  await runtime.repository.flush();
+  return countMonthCompletions(merged) - countMonthCompletions(local);
+}
