@@ -1,0 +1,82 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { Card } from '@/components/ui/card';
+import { FieldError } from '@/components/ui/field-error';
+import { Screen } from '@/components/ui/screen';
+import { Section } from '@/components/ui/section';
+import { TitleBar } from '@/components/ui/title-bar';
+import { SPACING } from '@/constants/theme';
+import type { DateOrderQuestion } from '@/domain/backup/date-order';
+import type { DateOrder } from '@/domain/backup/date-parsing';
+import { formatFullDate } from '@/formatting/date-text';
+
+import { OptionCard } from './option-card';
+import { ProgressButton } from './progress-button';
+
+const ORDER_DESCRIPTIONS: Record<DateOrder, string> = {
+  dayFirst: 'The day comes first',
+  monthFirst: 'The month comes first',
+  yearFirst: 'The year comes first',
+};
+
+interface DateOrderStepProps {
+  question: DateOrderQuestion;
+  readProgress: number | null;
+  onAnswer: (dateOrder: DateOrder) => void;
+}
+
+export function DateOrderStep({ question, readProgress, onAnswer }: DateOrderStepProps): ReactNode {
+  const [selectedOrder, setSelectedOrder] = useState<DateOrder | null>(null);
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+
+  function submitAnswer(): void {
+    setHasSubmitted(true);
+    if (selectedOrder) onAnswer(selectedOrder);
+  }
+
+  const footer = (
+    <>
+      <FieldError message={hasSubmitted && !selectedOrder ? 'Choose one of the dates.' : null} />
+      <ProgressButton
+        label="Continue"
+        busyLabel="Reading your file"
+        progress={readProgress}
+        onPress={submitAnswer}
+      />
+    </>
+  );
+
+  return (
+    <Screen header={<TitleBar title="Import" />} footer={footer}>
+      <Card variant="highlight" style={styles.example}>
+        <AppText variant="overline" color="textSecondary">
+          In your file
+        </AppText>
+        <AppText variant="display">{question.dateText}</AppText>
+        <AppText variant="caption" color="textSecondary">
+          Your answer applies to every date in it.
+        </AppText>
+      </Card>
+      <Section title="Which day is this?" titleVariant="titleSmall">
+        <View role="radiogroup" aria-label="Which day is this?" style={styles.options}>
+          {question.options.map(({ order, date }) => (
+            <OptionCard
+              key={order}
+              title={formatFullDate(date)}
+              description={ORDER_DESCRIPTIONS[order]}
+              isSelected={order === selectedOrder}
+              onPress={() => setSelectedOrder(order)}
+            />
+          ))}
+        </View>
+      </Section>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  example: { gap: SPACING.xs },
+  options: { gap: SPACING.md },
+});

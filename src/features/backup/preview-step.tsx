@@ -1,0 +1,118 @@
+import { useState, type ReactNode } from 'react';
+
+import { AppText } from '@/components/ui/app-text';
+import { Button } from '@/components/ui/button';
+import { playHaptic } from '@/components/ui/haptics';
+import { ListGroup } from '@/components/ui/list-group';
+import { ListRow } from '@/components/ui/list-row';
+import { Notice } from '@/components/ui/notice';
+import { Screen } from '@/components/ui/screen';
+import { Section } from '@/components/ui/section';
+import { TitleBar } from '@/components/ui/title-bar';
+import type { WeekdayChoices } from '@/domain/backup/history-catalog';
+import type { ImportContent } from '@/domain/backup/import-content';
+import type { ImportPreview } from '@/domain/backup/import-preview';
+import { applyImport, type ImportResult } from '@/stores/import-actions';
+import { useRuntime } from '@/stores/runtime-context';
+
+import { OMISSION_MESSAGES } from './import-messages';
+import { PreviewHabitRow } from './preview-habit-row';
+import { PreviewSummary } from './preview-summary';
+import { ProgressButton } from './progress-button';
+
+interface PreviewStepProps {
+  fileName: string;
+  content: ImportContent;
+  preview: ImportPreview;
+  onCancel: () => void;
+  onImported: (result: ImportResult) => void;
+}
+
+export function PreviewStep({
+  fileName,
+  content,
+  preview,
+  onCancel,
+  onImported,
+}: PreviewStepProps): ReactNode {
+  const runtime = useRuntime();
+  const [weekdayChoices, setWeekdayChoices] = useState<WeekdayChoices>({});
+  const [progress, setProgress] = useState<number | null>(null);
+  const [hasFailed, setHasFailed] = useState(false);
+  const { habits, omissions } = preview;
+  const isImporting = progress !== null;
+
+  async function importContent(): Promise<void> {
+    setHasFailed(false);
+    setProgress(0);
+    try {
+      onImported(await applyImport(runtime, content, weekdayChoices, setProgress));
+      playHaptic('success');
+    } catch (error) {
+      runtime.services.logger.logError(`Import from source "${content.source}" failed`, error);
+      setHasFailed(true);
+      setProgress(null);
+    }
+  }
+
+  const footer = (
+    <>
+      {hasFailed && (
+        <Notice
+          tone="error"
+          message="The import stopped partway. Check that this phone has free space, then try again. Nothing is added twice."
+        />
+      )}
+      <ProgressButton
+        label={hasFailed ? 'Try again' : 'Import'}
+        busyLabel="Importing"
+        icon="download"
+        progress={progress}
+        onPress={importContent}
+      />
+    </>
+  );
+
+  return (
+    <Screen header={<TitleBar title="Preview" />} footer={footer}>
+      <PreviewSummary fileName={fileName} preview={preview} />
+      {habits.length > 0 && (
+        <Section title="Coming with you">
+          <ListGroup>
+            {habits.map((habit) => (
+              <PreviewHabitRow
+                key={habit.id}
+                habit={habit}
+                weekdays={weekdayChoices[habit.id] ?? habit.proposedWeekdays}
+                onChangeWeekdays={(weekdays) =>
+                  setWeekdayChoices({ ...weekdayChoices, [habit.id]: weekdays })
+                }
+                isDisabled={isImporting}
+              />
+            ))}
+          </ListGroup>
+          {habits.some((habit) => habit.proposedWeekdays !== null) && (
+            <AppText variant="caption" color="textSecondary">
+              The days are suggested from your history. Tap a habit to change them.
+            </AppText>
+          )}
+          {habits.some((habit) => habit.status === 'existing') && (
+            <AppText variant="caption" color="textSecondary">
+              A habit marked Merge is already here. It keeps its days and gains the file’s.
+            </AppText>
+          )}
+        </Section>
+      )}
+      {omissions.length > 0 && (
+        <Section title="Not carried over">
+          <ListGroup>
+            {omissions.map((omission) => (
+              <ListRow key={omission} {...OMISSION_MESSAGES[omission]} />
+            ))}
+          </ListGroup>
+        </Section>
+      )}
+      <Button label="Use another file" variant="text" isDisabled={isImporting} onPress={onCancel} />
+    </Screen>
+  );
+}
