@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 
 import { App } from '@/app-root';
+import { AppThemeProvider } from '@/hooks/use-theme';
 
 import type { DevServices } from './dev-services';
 import { persistFakeBilling } from './fakes/fake-billing';
@@ -38,7 +39,9 @@ export function DevApp({ services }: { services: DevServices }): ReactNode {
     <>
       <App services={services} />
       {!LAUNCH_OPTIONS.isDevPanelHidden && (
-        <DevPanel services={services} onRelaunch={relaunchApp} />
+        <AppThemeProvider>
+          <DevPanel services={services} onRelaunch={relaunchApp} />
+        </AppThemeProvider>
       )}
     </>
   );

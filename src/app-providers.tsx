@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 
 import { startEffects } from '@/effects/start-effects';
 import { ReduceMotionProvider } from '@/hooks/use-reduce-motion';
+import { AppThemeProvider } from '@/hooks/use-theme';
 import { loadStoredData } from '@/stores/launch-actions';
 import { logFailure, type Runtime } from '@/stores/runtime';
 import { RuntimeContext } from '@/stores/runtime-context';
@@ -23,7 +24,9 @@ export function AppProviders({ runtime, children }: AppProvidersProps): ReactNod
   return (
     <GestureHandlerRootView>
       <RuntimeContext value={runtime}>
-        <ReduceMotionProvider>{children}</ReduceMotionProvider>
+        <AppThemeProvider>
+          <ReduceMotionProvider>{children}</ReduceMotionProvider>
+        </AppThemeProvider>
       </RuntimeContext>
     </GestureHandlerRootView>
   );
