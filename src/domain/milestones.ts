@@ -3,6 +3,8 @@ import type { LocalDate, Timestamp } from './dates';
 import type { HabitSummary } from './habit-summary';
 import type { Habit } from './records';
 
+export const CELEBRATION_DURATION_MS = 6000;
+
 /** The latest date on which the streak of `habit` reached `dayCount`. */
 export interface Milestone {
   habit: Habit;

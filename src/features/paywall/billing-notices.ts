@@ -7,6 +7,7 @@ export interface BillingNotice {
   tone: 'info' | 'success' | 'error';
   title?: string;
   message: string;
+  action?: { label: string; onPress: () => void };
 }
 
 type NoticeByResult = Record<BillingResult, BillingNotice | null>;
@@ -59,5 +60,5 @@ export const RESTORE_NOTICES: NoticeByResult = {
 export const UNCONFIRMED_NOTICE: BillingNotice = {
   tone: 'info',
   title: 'Pro is on hold',
-  message: `Sundeck hasn’t reached ${storeName} for over 7 days. Go online and restore your purchase, and everything comes back.`,
+  message: `Sundeck hasn’t reached ${storeName} for over 7 days. Open it again once you’re online and everything comes back.`,
 };

@@ -48,5 +48,5 @@ export function FeatureGrid(): ReactNode {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 10 },
   feature: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, fontSize: 14 },
 });

@@ -9,7 +9,7 @@ import { selectIsProUnconfirmed } from '@/stores/entitlement-selectors';
 import { useAppState } from '@/stores/runtime-context';
 import { selectToday } from '@/stores/selectors';
 
-import { REQUEST_NOTICES, UNCONFIRMED_NOTICE } from './billing-notices';
+import { REQUEST_NOTICES, UNCONFIRMED_NOTICE, type BillingNotice } from './billing-notices';
 import { PlanOption } from './plan-option';
 import { formatBillingTerms, formatBuyLabel } from './plan-text';
 import { ProLayout } from './pro-layout';
@@ -27,8 +27,15 @@ export function PlanOffer({ requests }: { requests: BillingRequests }): ReactNod
   const plans = products?.map(({ plan }) => plan) ?? PLANS;
   const product = products?.find(({ plan }) => plan === chosenPlan) ?? products?.[0];
   const selectedPlan = product?.plan ?? chosenPlan;
-  const productNotice = failure && REQUEST_NOTICES[failure];
-  const notice = requests.notice ?? (isProUnconfirmed ? UNCONFIRMED_NOTICE : productNotice);
+
+  function getNotice(): BillingNotice | null {
+    if (requests.notice) return requests.notice;
+    if (isProUnconfirmed) return UNCONFIRMED_NOTICE;
+    const productNotice = failure && REQUEST_NOTICES[failure];
+    return (
+      productNotice && { ...productNotice, action: { label: 'Try again', onPress: reloadProducts } }
+    );
+  }
 
   // Without prices, Buy asks the store for them again: nothing is sold before its price is shown.
   const buyButton = product ? (
@@ -47,13 +54,14 @@ export function PlanOffer({ requests }: { requests: BillingRequests }): ReactNod
   );
 
   return (
-    <ProLayout requests={requests} notice={notice}>
+    <ProLayout requests={requests} notice={getNotice()}>
       <View role="radiogroup" aria-label="Plan" style={styles.group}>
         {plans.map((plan, index) => (
           <PlanOption
             key={plan}
             plan={plan}
             product={products?.[index]}
+            isLoading={!products && !failure}
             isSelected={plan === selectedPlan}
             isDisabled={runningRequest === 'purchase' && plan !== selectedPlan}
             onSelect={setChosenPlan}

@@ -14,6 +14,7 @@ interface PlanOptionProps {
   plan: Plan;
   /** Absent until the store has answered. The row then shows no price. */
   product?: Product;
+  isLoading: boolean;
   isSelected: boolean;
   isDisabled: boolean;
   onSelect: (plan: Plan) => void;
@@ -22,6 +23,7 @@ interface PlanOptionProps {
 export function PlanOption({
   plan,
   product,
+  isLoading,
   isSelected,
   isDisabled,
   onSelect,
@@ -53,18 +55,15 @@ export function PlanOption({
       <View style={styles.text}>
         <View style={styles.titleRow}>
           <AppText variant="button">{name}</AppText>
-          {product ? (
-            <AppText variant="button">{product.localizedPrice}</AppText>
-          ) : (
-            <View style={[skeletonStyle, styles.priceSkeleton]} />
-          )}
+          {product && <AppText variant="button">{product.localizedPrice}</AppText>}
+          {isLoading && <View style={[skeletonStyle, styles.priceSkeleton]} />}
         </View>
-        {product ? (
-          <AppText variant="caption" color="textSecondary">
-            {formatBillingSummary(product)}
-          </AppText>
-        ) : (
+        {isLoading ? (
           <View style={[skeletonStyle, styles.summarySkeleton]} />
+        ) : (
+          <AppText variant="caption" color="textSecondary">
+            {product ? formatBillingSummary(product) : 'Price unavailable'}
+          </AppText>
         )}
       </View>
     </Touchable>

@@ -58,11 +58,12 @@ function ProHero(): ReactNode {
 
   return (
     <View style={[styles.hero, { minHeight }]}>
-      <SceneImage sceneId="summit" verticalPosition={0.2} style={StyleSheet.absoluteFill} />
+      <SceneImage sceneId="summit" verticalPosition={0.15} style={StyleSheet.absoluteFill} />
       <View style={[styles.closeRow, sidePadding, { paddingTop: insets.top }]}>
         <IconButton icon="close" label="Close" variant="poster" onPress={closeScreen} />
       </View>
-      <PosterScrim sceneId="summit" style={[styles.title, sidePadding]}>
+      {/* The indigo of the dunes keeps the clouds violet. The summit's own colour greys them. */}
+      <PosterScrim sceneId="dunes" style={[styles.title, sidePadding]}>
         <AppText role="heading" variant="display" color="posterText">
           Sundeck Pro
         </AppText>

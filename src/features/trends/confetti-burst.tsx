@@ -37,7 +37,7 @@ const PARTICLES = Array.from({ length: PARTICLE_COUNT }, (_, index): Particle =>
     burstX: radius * Math.cos(index * GOLDEN_ANGLE),
     burstY: radius * Math.sin(index * GOLDEN_ANGLE),
     fallY: 0.35 + 0.08 * (index % 4),
-    turnCount: (index % 6) - 2.5,
+    turnCount: 0.37 * (index % 13) - 2.3,
   };
 });
 

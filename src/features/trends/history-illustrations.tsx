@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { RADII, SPACING } from '@/constants/theme';
-import { PosterTile } from '@/features/poster/poster-tile';
+import { PosterFan } from '@/features/poster/poster-fan';
 import { useTheme } from '@/hooks/use-theme';
 
 const BAR_HEIGHTS = [22, 34, 28, 44, 38, 52, 46, 62, 56, 72, 66, 80, 88, 88];
 const EMPHASIZED_BAR_HEIGHT = 60;
+const POSTER_HEIGHT_FRACTION = 0.28;
 
 /** `x` is a filled cell. */
 const CALENDAR_ROWS = ['xx-xxxx', 'xxxxx-x', 'xxxx---'];
@@ -47,11 +48,11 @@ export function CalendarIllustration(): ReactNode {
 }
 
 export function FirstDayIllustration(): ReactNode {
-  return <PosterTile sceneId="balloons" word="Day one" style={styles.poster} />;
+  const height = Math.round(useWindowDimensions().height * POSTER_HEIGHT_FRACTION);
+  return <PosterFan sceneIds={['orchard', 'balloons', 'aurora']} word="Day one" height={height} />;
 }
 
 const styles = StyleSheet.create({
-  poster: { width: '46%', maxWidth: 200, aspectRatio: 2 / 3, transform: [{ rotate: '-4deg' }] },
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: 6 },
   bar: { flex: 1, borderRadius: 6 },
   calendar: { gap: 6 },

@@ -7,7 +7,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { useContentInsets } from '@/components/ui/screen';
 import { ENTER_DURATION_MS, EXIT_DURATION_MS } from '@/constants/motion';
 import { RADII, SPACING } from '@/constants/theme';
-import type { Milestone, TodayMilestone } from '@/domain/milestones';
+import { CELEBRATION_DURATION_MS, type Milestone, type TodayMilestone } from '@/domain/milestones';
 import { SceneImage } from '@/features/poster/scene-image';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { usePageFrame } from '@/hooks/use-page-frame';
@@ -19,8 +19,6 @@ import { selectTodayMilestone } from '@/stores/trend-selectors';
 
 import { ConfettiBurst } from './confetti-burst';
 import { useOpenMilestone } from './use-open-milestone';
-
-export const CELEBRATION_DURATION_MS = 6000;
 
 /**
  * Celebrates a milestone for a few seconds after the completion that reached it. It derives from
@@ -116,9 +114,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
-    padding: 10,
+    padding: SPACING.sm,
     borderRadius: RADII.card,
   },
-  thumbnail: { width: 54, height: 54, borderRadius: SPACING.lg },
+  thumbnail: { width: 50, height: 50, borderRadius: SPACING.lg },
   text: { flex: 1 },
 });

@@ -65,7 +65,7 @@ function ReachedTile({ milestone }: { milestone: Milestone }): ReactNode {
       style={styles.tile}
     >
       <SceneImage sceneId={habit.sceneId} style={StyleSheet.absoluteFill} />
-      <PosterScrim sceneId={habit.sceneId} fadeHeight={SPACING.xl}>
+      <PosterScrim sceneId={habit.sceneId} fadeHeight={SPACING.lg}>
         <TileText dayCount={dayCount} caption="days" color="posterText" />
       </PosterScrim>
     </Touchable>
@@ -100,7 +100,13 @@ interface TileTextProps {
 function TileText({ dayCount, caption, color }: TileTextProps): ReactNode {
   return (
     <View style={styles.tileText}>
-      <AppText variant="displaySmall" color={color} isCentered allowFontScaling={false}>
+      <AppText
+        variant="displaySmall"
+        color={color}
+        isCentered
+        allowFontScaling={false}
+        style={styles.dayCount}
+      >
         {dayCount}
       </AppText>
       <AppText variant="badge" color={color} isCentered maxFontSizeMultiplier={1.5}>
@@ -116,11 +122,12 @@ const styles = StyleSheet.create({
   column: { flex: 1 },
   tile: {
     flexGrow: 1,
-    minHeight: 108,
+    minHeight: 124,
     justifyContent: 'flex-end',
     borderRadius: RADII.control,
     overflow: 'hidden',
   },
   upcomingTile: { borderWidth: 1, borderStyle: 'dashed' },
-  tileText: { paddingBottom: 10 },
+  tileText: { paddingBottom: SPACING.sm },
+  dayCount: { marginBottom: -SPACING.xs },
 });

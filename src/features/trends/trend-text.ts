@@ -62,5 +62,5 @@ export function formatSpokenSummary({ dayCount, total, bars }: Trend): string {
     return `${overview} ${monthRates.join(', ')}.`;
   }
   const completeDayCount = dueBars.filter((bar) => bar.doneCount === bar.dueCount).length;
-  return `${overview} Every card was done on ${completeDayCount} of ${formatCount(dueBars.length, 'day')}.`;
+  return `${overview} Every card was done on ${formatCount(completeDayCount, 'day')}.`;
 }
