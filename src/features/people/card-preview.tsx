@@ -19,7 +19,7 @@ interface CardPreviewProps {
 export function CardPreview({ sceneId, word, line }: CardPreviewProps): ReactNode {
   return (
     <View style={styles.poster}>
-      <SceneImage sceneId={sceneId} style={StyleSheet.absoluteFill} />
+      <SceneImage sceneId={sceneId} verticalPosition={0.75} style={StyleSheet.absoluteFill} />
       <PosterBadge label="Example card" style={styles.badge} />
       <PosterScrim sceneId={sceneId} style={styles.text}>
         {word !== undefined && <PosterWord word={word} fontSize={56} />}

@@ -17,9 +17,9 @@ import { CardPreview } from './card-preview';
 import { EXAMPLE_NAME, EXAMPLE_WORD } from './example-entries';
 
 const FEATURES = [
-  { icon: 'heart', label: 'Supporters', description: 'Cards name who you do it for' },
-  { icon: 'speech', label: 'Goals', description: 'Cards quote your own reasons' },
-  { icon: 'sun', label: 'Your word', description: 'It headlines one card in four' },
+  { icon: 'heart', label: 'Supporters', description: 'Cards name your people' },
+  { icon: 'speech', label: 'Goals', description: 'Cards quote your why' },
+  { icon: 'sun', label: 'Your word', description: 'Leads one card in four' },
 ] as const;
 
 /** What People & Why shows while the Pro gate is closed. */
@@ -28,10 +28,14 @@ export function LockedPeopleScreen(): ReactNode {
   const lineStyle = useAppState(selectLineStyle);
   const hasEntries = useAppState(selectHasPeopleEntries);
 
+  function openProScreen(): void {
+    router.navigate('/pro');
+  }
+
   return (
     <Screen
       header={<TitleBar title="People & Why" />}
-      footer={<Button label="Unlock with Pro" onPress={() => router.navigate('/pro')} />}
+      footer={<Button label="Unlock with Pro" onPress={openProScreen} />}
     >
       {hasEntries && (
         <Notice message="Everything you added here is saved. It returns to your cards with Pro." />
@@ -43,7 +47,12 @@ export function LockedPeopleScreen(): ReactNode {
       />
       <ListGroup>
         {FEATURES.map((feature) => (
-          <ListRow key={feature.label} {...feature} trailing={<Badge icon="lock" />} />
+          <ListRow
+            key={feature.label}
+            {...feature}
+            trailing={<Badge icon="lock" />}
+            onPress={openProScreen}
+          />
         ))}
       </ListGroup>
     </Screen>

@@ -30,7 +30,7 @@ export function PeopleScreen(): ReactNode {
         prompt={{
           sceneId: 'aurora',
           question: 'Who’s in your corner?',
-          explanation: 'Add a partner, a child, a pet or a mentor, and your cards will name them.',
+          explanation: 'A partner, a child, a pet, a mentor. Your cards will name them.',
         }}
       >
         {people.map((person) => (
@@ -44,8 +44,7 @@ export function PeopleScreen(): ReactNode {
         prompt={{
           sceneId: 'summit',
           question: 'What is it all for?',
-          explanation:
-            'Write a reason in your own words, and your cards will quote it back to you.',
+          explanation: 'Put it in your own words. Your cards will quote it back to you.',
         }}
       >
         {goals.map((goal) => (

@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Chip, ChipGroup } from '@/components/ui/chip';
 import { Section } from '@/components/ui/section';
@@ -65,12 +66,13 @@ export function PersonEditor({ personId }: { personId?: string }): ReactNode {
       <Section title="Relation">
         <ChipGroup label="Relation">
           {RELATIONS.map((option) => (
-            <Chip
-              key={option}
-              label={RELATION_APPEARANCES[option].label}
-              isSelected={option === relation}
-              onPress={() => setRelation(option)}
-            />
+            <View key={option} style={styles.relation}>
+              <Chip
+                label={RELATION_APPEARANCES[option].label}
+                isSelected={option === relation}
+                onPress={() => setRelation(option)}
+              />
+            </View>
           ))}
         </ChipGroup>
       </Section>
@@ -81,3 +83,8 @@ export function PersonEditor({ personId }: { personId?: string }): ReactNode {
     </EditorScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  // At most three in a row, so that the fifth is not alone in the second.
+  relation: { flexGrow: 1, minWidth: '30%' },
+});

@@ -56,7 +56,7 @@ export function VoiceOption({
           {isLocked && <ProBadge />}
           {isSelected && <Icon name="check" />}
         </View>
-        <AppText variant="labelLarge" color="textSecondary">{`“${sampleLine}”`}</AppText>
+        <AppText variant="labelLarge">{`“${sampleLine}”`}</AppText>
       </View>
     </Touchable>
   );
@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.card,
   },
   scene: { width: 66, minHeight: 99, borderRadius: RADII.thumbnail },
-  text: { flex: 1, gap: SPACING.xs },
+  text: { flex: 1, justifyContent: 'center', gap: SPACING.xs },
   nameRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
