@@ -1,3 +1,5 @@
+import { getDeletedIds } from '@/domain/catalog';
+import { removeHabitCards } from '@/domain/month-history';
 import { splitIntoBatches } from '@/domain/sync/batches';
 import { CATALOG_PARTITION, getDocumentName, type Partition } from '@/domain/sync/documents';
 import { getSharedCatalog, getSharedMonth } from '@/domain/sync/shared-records';
@@ -50,5 +52,8 @@ async function serializePartition(runtime: Runtime, partition: Partition): Promi
   if (partition === CATALOG_PARTITION) {
     return JSON.stringify(getSharedCatalog(runtime.store.getState().catalog));
   }
-  return JSON.stringify(getSharedMonth(await readMonth(runtime, partition)));
+  const history = getSharedMonth(await readMonth(runtime, partition));
+  // The purge of a deleted habit's cards may not have reached this month yet.
+  const deletedIds = getDeletedIds(runtime.store.getState().catalog);
+  return JSON.stringify(removeHabitCards(history, deletedIds));
 }
