@@ -28,6 +28,7 @@ const MONTH_NAMES = [
 ];
 
 const SHORT_NAME_LENGTH = 3;
+const MIN_RANGE_LENGTH = 3;
 
 /** "Friday" for index 5. */
 export function getWeekdayName(weekdayIndex: number): string {
@@ -71,11 +72,16 @@ export function formatTime(time: LocalTime, uses24HourClock: boolean): string {
   return `${hour % 12 || 12}:${time.slice(3)} ${hour < 12 ? 'AM' : 'PM'}`;
 }
 
-/** "Every day" or "Mon, Wed, Fri" */
+/** "Every day", "Mon to Fri" or "Mon, Wed, Fri" */
 export function formatWeekdays(weekdays: WeekdayMask, firstWeekdayIndex: number): string {
   if (weekdays === EVERY_DAY) return 'Every day';
-  return listWeekdayIndexes(firstWeekdayIndex)
-    .filter((weekdayIndex) => hasWeekday(weekdays, weekdayIndex))
-    .map((weekdayIndex) => getWeekdayName(weekdayIndex).slice(0, SHORT_NAME_LENGTH))
-    .join(', ');
+
+  const week = listWeekdayIndexes(firstWeekdayIndex);
+  const isSelected = (weekdayIndex: number): boolean => hasWeekday(weekdays, weekdayIndex);
+  const names = week
+    .filter(isSelected)
+    .map((weekdayIndex) => getWeekdayName(weekdayIndex).slice(0, SHORT_NAME_LENGTH));
+  const spanLength = week.findLastIndex(isSelected) - week.findIndex(isSelected) + 1;
+  const isRange = names.length >= MIN_RANGE_LENGTH && names.length === spanLength;
+  return isRange ? `${names[0]} to ${names.at(-1)}` : names.join(', ');
 }
