@@ -1,8 +1,11 @@
 import type { Page } from '@playwright/test';
 
+import { getMonthStorageKey } from '@/persistence/storage-schema';
+
 import type { Device } from './screen-state';
 import { startTouch } from './touch';
 import type { PosturePreset } from '../../dev/fakes/fake-hinge';
+import type { SeedData } from '../../dev/scenarios/seed-data';
 
 const insets = { top: 0, bottom: 0 };
 
@@ -11,6 +14,22 @@ export const FOLD_DEVICES = {
   open: { width: 951, height: 669, insets },
   openHorizontal: { width: 669, height: 951, insets },
 } satisfies Partial<Record<PosturePreset, Device>>;
+
+/** The name, title, word and reason each have their maximum length. */
+export const LONGEST_TEXT_SEED: SeedData = {
+  isPro: true,
+  profile: { firstName: 'Maximiliana Wolfeschlegelstein' },
+  habits: [
+    {
+      title: 'Walk all the way around the lake at dawn',
+      word: 'W'.repeat(12),
+      sceneId: 'blossom',
+      history: 'x'.repeat(120),
+      reason:
+        'Because I promised myself last winter that I would be able to keep up with the children on every steep hill of the summer walk, laughing too',
+    },
+  ],
+};
 
 /** A finger that rests for this long has no velocity, so its release is not a flick. */
 const REST_DURATION_MS = 150;
@@ -45,4 +64,10 @@ export async function dragTopCard(page: Page, distanceX: number, distanceY = 0) 
 export async function swipeTopCard(page: Page, direction: 'left' | 'right') {
   const touch = await dragTopCard(page, direction === 'right' ? 160 : -160);
   await touch.release();
+}
+
+export async function readStoredMonth(page: Page) {
+  const storageKey = getMonthStorageKey('2027-01');
+  const storedText = await page.evaluate((key) => sundeckServices.storage.getItem(key), storageKey);
+  return JSON.parse(storedText ?? 'null');
 }

@@ -7,18 +7,14 @@ import {
   type LayoutChangeEvent,
 } from 'react-native';
 
-import { RADII } from '@/constants/theme';
 import type { Fold } from '@/domain/posture';
-import { useTheme } from '@/hooks/use-theme';
 
 import { DeckCard } from './deck-card';
 import { describeCard } from './deck-text';
-import { listStackCards } from './stack-cards';
-import { getDepthTransform, STACK_OFFSET } from './use-card-motion';
+import { listStackCards, VISIBLE_CARD_COUNT } from './stack-cards';
+import { EDGE_DEPTHS, StackEdges } from './stack-edges';
+import { STACK_OFFSET } from './use-card-motion';
 import type { DeckController } from './use-deck-controller';
-
-/** The third card shows only its bottom edge, so it is a plain view and not a poster. */
-const EDGE_DEPTH = 2;
 
 /** Width divided by height. A wider card would crop too much of its scene. */
 const MAX_ASPECT_RATIO = 1.25;
@@ -38,7 +34,6 @@ interface CardStackProps {
 export function CardStack({ controller, fold }: CardStackProps): ReactNode {
   const { deck, topCard, ringProgress, transition, topSwipeProgress } = controller;
   const { applyAction, openHabit } = controller;
-  const { colors } = useTheme();
   const [cardWidth, setCardWidth] = useState(useWindowDimensions().width);
   const cards = listStackCards(deck, transition);
 
@@ -67,15 +62,7 @@ export function CardStack({ controller, fold }: CardStackProps): ReactNode {
           onAccessibilityAction={handleAccessibilityAction}
           style={[styles.stack, { maxWidth: cardWidth }]}
         >
-          {topCard && deck.remaining.length > EDGE_DEPTH && (
-            <View
-              style={[
-                StyleSheet.absoluteFill,
-                styles.edge,
-                { backgroundColor: colors.successMuted },
-              ]}
-            />
-          )}
+          {topCard && deck.remaining.length > VISIBLE_CARD_COUNT && <StackEdges />}
           {cards.map((card) => (
             <DeckCard
               key={card.key}
@@ -94,10 +81,5 @@ export function CardStack({ controller, fold }: CardStackProps): ReactNode {
 
 const styles = StyleSheet.create({
   area: { alignItems: 'center', pointerEvents: 'box-none' },
-  stack: { flex: 1, width: '100%', marginBottom: EDGE_DEPTH * STACK_OFFSET },
-  edge: {
-    borderRadius: RADII.poster,
-    transformOrigin: 'bottom',
-    transform: getDepthTransform(EDGE_DEPTH),
-  },
+  stack: { flex: 1, width: '100%', marginBottom: EDGE_DEPTHS.length * STACK_OFFSET },
 });

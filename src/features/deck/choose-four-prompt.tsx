@@ -8,7 +8,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { HEIGHTS, RADII, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
-const PROMPT = 'Pro has ended. Choose four habits.';
+const PROMPT = 'Choose four habits to keep';
 
 export function ChooseFourPrompt(): ReactNode {
   const { colors } = useTheme();

@@ -6,7 +6,7 @@ import { Circle, Svg } from 'react-native-svg';
 import type { ColorName } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
-const TRACK_OPACITY = 0.2;
+const TRACK_OPACITY = 0.28;
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 

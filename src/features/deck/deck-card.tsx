@@ -32,7 +32,7 @@ export function DeckCard({
   onSwipe,
   onTap,
 }: DeckCardProps): ReactNode {
-  const { shadows } = useTheme();
+  const { colors, shadows } = useTheme();
   const { habit, progress } = card.summary;
   const { word, line } = useAppState((state) => selectCardText(state, habit.id));
   const isTop = card.depth === 0 && card.exitAction === null;
@@ -46,6 +46,7 @@ export function DeckCard({
       <Animated.View
         testID={isTop ? 'top-card' : undefined}
         aria-hidden={!isTop}
+        needsOffscreenAlphaCompositing
         style={[
           StyleSheet.absoluteFill,
           styles.card,
@@ -63,6 +64,14 @@ export function DeckCard({
           status={<CardStatusBadge summary={card.summary} />}
           parallax={motion.tilt}
         />
+        <Animated.View
+          style={[
+            StyleSheet.absoluteFill,
+            styles.tint,
+            { backgroundColor: colors.successMuted },
+            motion.tintStyle,
+          ]}
+        />
         <SwipeLabels swipeProgress={motion.swipeProgress} />
       </Animated.View>
     </GestureDetector>
@@ -71,5 +80,6 @@ export function DeckCard({
 
 const styles = StyleSheet.create({
   card: { borderRadius: RADII.poster, transformOrigin: 'bottom' },
+  tint: { borderRadius: RADII.poster, pointerEvents: 'none' },
   inert: { pointerEvents: 'none' },
 });

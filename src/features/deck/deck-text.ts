@@ -70,9 +70,9 @@ export function getStatusText(
         message: 'Add a habit and its card will be here on each day that you choose.',
       };
     case 'restDay':
-      return { title: 'Nothing is due today', message: `Your streaks are safe. ${nextDeckText}` };
+      return { title: 'Nothing is due today', message: `Your streaks are safe.\n${nextDeckText}` };
     case 'allPaused':
-      return { title: 'Everything is paused', message: `Your streaks are safe. ${nextDeckText}` };
+      return { title: 'Everything is paused', message: `Your streaks are safe.\n${nextDeckText}` };
     case 'finished':
       return { title: `That’s the deck, ${firstName}.`, message: nextDeckText };
     case 'closed':

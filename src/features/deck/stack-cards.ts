@@ -2,8 +2,7 @@ import type { CardAction } from '@/domain/cards';
 import type { Deck } from '@/domain/deck';
 import type { HabitSummary } from '@/domain/habit-summary';
 
-/** The top card and the next one. With an exiting card, at most three posters are mounted. */
-const VISIBLE_CARD_COUNT = 2;
+export const VISIBLE_CARD_COUNT = 2;
 
 /** How the top of the stack changed between two decks. */
 export interface DeckTransition {
@@ -50,22 +49,24 @@ export function getDeckTransition(previousDeck: Deck, deck: Deck): DeckTransitio
   return { exit, returnAction: isOnlyCard ? 'skip' : findAction(top, previousDeck) };
 }
 
-/** Returns the mounted cards in painting order, so the frontmost is last. */
+/**
+ * Returns the mounted cards in painting order, so the frontmost is last. An exiting card counts as
+ * one of them: drawing a new poster during its exit would drop frames.
+ */
 export function listStackCards(deck: Deck, transition: DeckTransition | null): StackCard[] {
-  const summaries = deck.isClosed ? [] : deck.remaining.slice(0, VISIBLE_CARD_COUNT);
-  const cards = summaries.map((summary, depth): StackCard => ({
-    key: getStackKey(deck, summary),
-    summary,
-    depth,
-    exitAction: null,
-    returnAction: depth === 0 ? (transition?.returnAction ?? null) : null,
-  }));
-  if (transition?.exit) {
-    const { summary, action } = transition.exit;
-    const key = getStackKey(deck, summary);
-    cards.unshift({ key, summary, depth: 0, exitAction: action, returnAction: null });
+  function createCard(summary: HabitSummary, depth: number): StackCard {
+    const returnAction = summary === getTopCard(deck) ? (transition?.returnAction ?? null) : null;
+    return { key: getStackKey(deck, summary), summary, depth, exitAction: null, returnAction };
   }
-  return cards.reverse();
+
+  const cards = deck.isClosed ? [] : deck.remaining.map(createCard);
+  if (transition?.exit) {
+    cards.unshift({
+      ...createCard(transition.exit.summary, 0),
+      exitAction: transition.exit.action,
+    });
+  }
+  return cards.slice(0, VISIBLE_CARD_COUNT).reverse();
 }
 
 /**

@@ -43,6 +43,7 @@ export function useCardGesture({
     .maxPointers(1)
     .activeOffsetX([-TOUCH_SLOP, TOUCH_SLOP])
     .onUpdate((drag) => {
+      'worklet';
       const progress = Math.min(getSwipeProgress(drag, area), canComplete ? 1 : 0);
       if (Math.abs(progress) === 1 && progress !== swipeProgress.get()) {
         scheduleOnRN(playHaptic, 'selection');
@@ -50,6 +51,7 @@ export function useCardGesture({
       followDrag(drag.translationX, drag.translationY, progress);
     })
     .onEnd((drag, isReleased) => {
+      'worklet';
       const action = isReleased ? getSwipeAction(drag, area) : null;
       if (action === 'skip' || (action === 'done' && canComplete)) animateExit(action);
       else animateToRest();
@@ -63,6 +65,7 @@ export function useCardGesture({
     .enabled(isEnabled)
     .maxDistance(TOUCH_SLOP)
     .onEnd((_event, isReleased) => {
+      'worklet';
       if (isReleased) scheduleOnRN(onTap);
     });
 

@@ -25,6 +25,7 @@ import type { StackCard } from './stack-cards';
 export const STACK_OFFSET = 8;
 
 const STACK_SCALE_STEP = 0.06;
+const STACK_TINT_OPACITY = 0.4;
 const MAX_ROTATION_DEGREES = 10;
 const EXIT_WIDTH_FACTOR = 1.35;
 
@@ -45,6 +46,8 @@ const RETURN_SPRING = { duration: 320, dampingRatio: 0.8, reduceMotion: ReduceMo
 /** The methods are worklets. */
 export interface CardMotion {
   style: AnimatedStyle<ViewStyle>;
+  /** For the overlay that sets the next card apart from the top card. */
+  tintStyle: AnimatedStyle<ViewStyle>;
   /** From -1 to 1. Always 0 with reduce motion. */
   tilt: DerivedValue<number>;
   /** From -1 (the skip threshold) to 1 (the done threshold). */
@@ -134,5 +137,9 @@ export function useCardMotion(
     ],
   }));
 
-  return { style, tilt, swipeProgress, followDrag, animateExit, animateToRest };
+  const tintStyle = useAnimatedStyle<ViewStyle>(() => ({
+    opacity: animatedDepth.get() * STACK_TINT_OPACITY,
+  }));
+
+  return { style, tintStyle, tilt, swipeProgress, followDrag, animateExit, animateToRest };
 }

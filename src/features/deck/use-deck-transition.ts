@@ -9,10 +9,13 @@ import { getDeckTransition, type DeckTransition } from './stack-cards';
 /** Longer than a card's exit, and than the interval between the two taps of a double tap. */
 const TRANSITION_TIMING = { duration: 350, reduceMotion: ReduceMotion.Never };
 
+/** Covers a double tap on the last button of onboarding, which is where Done appears. */
+const MOUNT_TRANSITION: DeckTransition = { exit: null, returnAction: null };
+
 /** Returns the transition in progress, or null once the stack is at rest. */
 export function useDeckTransition(deck: Deck): DeckTransition | null {
   const [previousDeck, setPreviousDeck] = useState(deck);
-  const [transition, setTransition] = useState<DeckTransition | null>(null);
+  const [transition, setTransition] = useState<DeckTransition | null>(MOUNT_TRANSITION);
   const progress = useSharedValue(0);
 
   if (deck !== previousDeck) {

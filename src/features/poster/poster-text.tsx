@@ -14,11 +14,11 @@ interface TextSize {
   padding: number;
 }
 
-const SMALLEST_SIZE: TextSize = { wordFontSize: 36, lineVariant: 'label', padding: SPACING.lg };
+const SMALLEST_SIZE: TextSize = { wordFontSize: 42, lineVariant: 'label', padding: SPACING.lg };
 
 const TEXT_SIZES: TextSize[] = [
   { wordFontSize: 72, lineVariant: 'posterLine', padding: SPACING.xl },
-  { wordFontSize: 52, lineVariant: 'labelLarge', padding: 20 },
+  { wordFontSize: 56, lineVariant: 'labelLarge', padding: 20 },
   SMALLEST_SIZE,
 ];
 
@@ -56,7 +56,7 @@ export function PosterText({ sceneId, word, line, status }: PosterTextProps): Re
     >
       {status}
       <PosterWord word={word} fontSize={size.wordFontSize} />
-      <AppText variant={size.lineVariant} color="posterText">
+      <AppText testID="poster-line" variant={size.lineVariant} color="posterText">
         {line}
       </AppText>
     </View>
@@ -69,7 +69,7 @@ export function PosterText({ sceneId, word, line, status }: PosterTextProps): Re
       }}
       style={styles.container}
     >
-      <PosterScrim sceneId={sceneId} style={styles.scrim}>
+      <PosterScrim sceneId={sceneId} fadeHeight={size.wordFontSize} style={styles.scrim}>
         {isOverflowing ? <ScrollView persistentScrollbar>{content}</ScrollView> : content}
       </PosterScrim>
     </View>

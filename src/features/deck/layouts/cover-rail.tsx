@@ -88,7 +88,7 @@ function DoneGauge({ deck, size }: { deck: Deck; size: number }): ReactNode {
 
 function Caption({ label }: { label: string }): ReactNode {
   return (
-    <AppText variant="badge" isCentered maxFontSizeMultiplier={1.3}>
+    <AppText variant="badge" isCentered maxFontSizeMultiplier={1.3} style={styles.caption}>
       {label}
     </AppText>
   );
@@ -99,5 +99,6 @@ const styles = StyleSheet.create({
   spacer: { flex: 1 },
   button: { alignItems: 'center', gap: SPACING.xs },
   circle: { alignItems: 'center', justifyContent: 'center', borderRadius: RADII.full },
+  caption: { fontSize: 12 },
   inert: { pointerEvents: 'none' },
 });

@@ -28,7 +28,8 @@ interface TwoPageLayoutProps {
 export function TwoPageLayout({ controller, fold }: TwoPageLayoutProps): ReactNode {
   const { deck, status } = controller;
   const { colors } = useTheme();
-  const insets = useContentInsets();
+  const contentInsets = useContentInsets();
+  const insets = { ...contentInsets, top: Math.max(contentInsets.top, SCREEN_PADDING) };
   const safeAreaBottom = useSafeAreaInsets().bottom;
   // With a fold, the tab bar covers only the left page.
   const donePageBottom = fold ? safeAreaBottom + SCREEN_PADDING : insets.bottom;
@@ -43,9 +44,11 @@ export function TwoPageLayout({ controller, fold }: TwoPageLayoutProps): ReactNo
         <DeckArea controller={controller} fold={fold} showsResults={false} />
         <ActionBar controller={controller} />
       </Page>
-      <View style={[styles.gutter, { width: fold?.width }]}>
-        <View style={[styles.divider, { backgroundColor: colors.border }]} />
-      </View>
+      {fold && (
+        <View style={[styles.gutter, { width: fold.width }]}>
+          <View style={[styles.divider, { backgroundColor: colors.border }]} />
+        </View>
+      )}
       <Page insets={{ ...insets, left: 0, bottom: donePageBottom }} style={styles.fill}>
         <LargeTitle
           variant="display"
