@@ -6,7 +6,7 @@ const expoConfig = require('eslint-config-expo/flat');
 const featureZones = readdirSync('src/features').map((featureName) => ({
   target: `./src/features/${featureName}`,
   from: './src/features',
-  except: [`./${featureName}`, './poster'],
+  except: [...new Set([`./${featureName}`, './poster'])],
   message: 'Features import only poster. Compose them in a route.',
 }));
 

@@ -23,15 +23,16 @@ export function Icon({
 }: IconProps): ReactNode {
   const { colors } = useTheme();
   const isMirrored = I18nManager.isRTL && (name === 'chevronLeft' || name === 'chevronRight');
+  const isSolid = name === 'flame';
 
   return (
     <View aria-hidden style={isMirrored && styles.mirrored}>
       <Svg width={size} height={size} viewBox="0 0 24 24">
         <Path
           d={ICON_PATHS[name]}
-          fill={name === 'flame' ? colors[color] : 'none'}
+          fill={isSolid ? colors[color] : 'none'}
           stroke={colors[color]}
-          strokeWidth={strokeWidth}
+          strokeWidth={isSolid ? 0 : strokeWidth}
           strokeLinecap="round"
           strokeLinejoin="round"
         />
