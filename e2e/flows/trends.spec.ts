@@ -12,7 +12,8 @@ test('shows the value of a tapped bar', async ({ page }) => {
   await openApp(page, { seed: { isPro: true, habits }, path: '/trends' });
   const firstLabel = await page.getByText('10 Dec').boundingBox();
 
-  await page.touchscreen.tap(firstLabel!.x + firstLabel!.width / 2, firstLabel!.y - 20);
+  // Chromium logs an error when the chart library calls preventDefault on a touch event.
+  await page.mouse.click(firstLabel!.x + firstLabel!.width / 2, firstLabel!.y - 20);
 
   await expect(page.getByText('Thursday 10 Dec')).toBeVisible();
   await expect(page.getByText('1 of 2 cards done')).toBeVisible();

@@ -46,8 +46,8 @@ captureState('trends-365-days', async (page) => {
 
 captureState('trends-selected-day', async (page) => {
   await openTrends(page, { scenario: 'pro' });
-  await getChart(page, 30).tap({ position: { x: 150, y: 125 } });
-  await expect(page.getByText(/day \d+ Dec$/)).toBeVisible();
+  await getChart(page, 30).click({ position: { x: 150, y: 125 } });
+  await expect(page.getByText(/^\w{3} \d+ Dec$/)).toBeVisible();
 });
 
 captureState('trends-free', async (page) => {
@@ -73,7 +73,7 @@ captureState('trends-counting', async (page) => {
       storage.getItem = (key) => (key.endsWith('2026-12') ? new Promise(() => {}) : getItem(key));
     },
   });
-  await expect(page.getByText('Counting your days…').first()).toBeVisible();
+  await expect(page.getByText('Counting your days…')).toBeVisible();
 });
 
 captureState('trends-unreadable', async (page) => {
@@ -81,7 +81,8 @@ captureState('trends-unreadable', async (page) => {
     scenario: 'pro',
     configure: ({ storage }) => storage.setItem('sundeck/months/2026-12', '{'),
   });
-  await expect(getButton(page, 'Try again').first()).toBeVisible();
+  await getButton(page, 'Dismiss').tap();
+  await expect(getButton(page, 'Try again')).toBeVisible();
 });
 
 captureState('trends-longest-text', async (page) => {
@@ -94,7 +95,7 @@ captureState('history-calendar', async (page) => {
   await openApp(page, { scenario: 'pro', path: '/habit/breathe' });
   await getButton(page, 'Previous month').tap();
   await page.getByText('December 2026').evaluate((heading) => heading.scrollIntoView());
-  await expect(page.getByRole('checkbox')).toHaveCount(31);
+  await expect(page.getByRole('checkbox', { name: 'December' })).toHaveCount(31);
 });
 
 captureState('history-locked', async (page) => {

@@ -38,7 +38,7 @@ export function ProBanner(): ReactNode {
           style={StyleSheet.absoluteFill}
         />
       </View>
-      <AppText variant="displaySmall" color="posterText">
+      <AppText variant="displaySmall" color="posterText" style={styles.title}>
         Sundeck Pro
       </AppText>
       <AppText variant="label" color="posterText">
@@ -66,6 +66,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.card,
     overflow: 'hidden',
   },
+  title: { fontSize: 24 },
   artwork: { position: 'absolute', top: 0, bottom: 0, end: 0, width: ARTWORK_WIDTH },
   mirrored: { transform: [{ scaleX: -1 }] },
 });

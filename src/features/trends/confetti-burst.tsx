@@ -14,7 +14,12 @@ import type { ColorName } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
 const PARTICLE_COUNT = 44;
-const PARTICLE_COLORS: ColorName[] = ['posterText', 'badgeText', 'successMuted', 'accent', 'error'];
+const PARTICLE_COLORS: ColorName[] = [
+  'confettiGold',
+  'confettiCoral',
+  'confettiLeaf',
+  'posterText',
+];
 const BURST_TIMING = { duration: 2400, easing: Easing.linear, reduceMotion: ReduceMotion.Never };
 
 interface Particle {
@@ -36,7 +41,7 @@ const PARTICLES = Array.from({ length: PARTICLE_COUNT }, (_, index): Particle =>
     color: PARTICLE_COLORS[index % PARTICLE_COLORS.length] ?? 'accent',
     burstX: radius * Math.cos(index * GOLDEN_ANGLE),
     burstY: radius * Math.sin(index * GOLDEN_ANGLE),
-    fallY: 0.35 + 0.08 * (index % 4),
+    fallY: 0.35 + 0.06 * (index % 5),
     turnCount: 0.37 * (index % 13) - 2.3,
   };
 });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
-import { SPACING } from '@/constants/theme';
+import { HEIGHTS, SCREEN_PADDING, SPACING } from '@/constants/theme';
 import { addMonths, getMonthKey } from '@/domain/dates';
 import type { HabitSummary } from '@/domain/habit-summary';
 import { useAppState } from '@/stores/runtime-context';
@@ -15,6 +15,12 @@ import { CalendarGrid } from './calendar-grid';
 import { CalendarIllustration } from './history-illustrations';
 import { PreviewCard } from './preview-card';
 import { formatMonthAndYear } from './trend-text';
+
+/** Seven days of the smallest touch target. */
+const MIN_GRID_WIDTH = 7 * HEIGHTS.target;
+
+/** Below this width the card is not drawn, so that the grid can extend into the screen padding. */
+const MIN_CARD_WIDTH = MIN_GRID_WIDTH + 2 * SPACING.sm;
 
 /** A habit's calendar, or its locked preview without Pro. */
 export function HabitHistory({ habitId }: { habitId: string }): ReactNode {
@@ -37,9 +43,14 @@ function HabitCalendar({ summary: { habit, schedule } }: { summary: HabitSummary
   const currentMonth = getMonthKey(today);
   const firstMonth = getMonthKey(schedule.entries[0]?.fromDate ?? today);
   const [month, setMonth] = useState(currentMonth);
+  const [width, setWidth] = useState(MIN_CARD_WIDTH);
+  const minGridWidth = Math.min(MIN_GRID_WIDTH, width + 2 * SCREEN_PADDING);
 
   return (
-    <Card style={styles.card}>
+    <Card
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      style={[styles.card, width < MIN_CARD_WIDTH && styles.flatCard]}
+    >
       <View style={styles.header}>
         <AppText role="heading" aria-live="polite" variant="titleSmall" style={styles.title}>
           {formatMonthAndYear(month)}
@@ -59,7 +70,9 @@ function HabitCalendar({ summary: { habit, schedule } }: { summary: HabitSummary
           onPress={() => setMonth(addMonths(month, 1))}
         />
       </View>
-      <CalendarGrid habit={habit} month={month} />
+      <View style={[styles.grid, { minWidth: minGridWidth }]}>
+        <CalendarGrid habit={habit} month={month} />
+      </View>
       <View style={styles.footer}>
         <CalendarLegend />
         <AppText variant="caption" color="textSecondary">
@@ -74,6 +87,8 @@ function HabitCalendar({ summary: { habit, schedule } }: { summary: HabitSummary
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: SPACING.md, paddingTop: SPACING.sm, gap: SPACING.xs },
+  flatCard: { paddingHorizontal: 0, backgroundColor: 'transparent', boxShadow: 'none' },
+  grid: { width: '100%', alignSelf: 'center' },
   header: { flexDirection: 'row', alignItems: 'center' },
   title: { flex: 1, paddingStart: SPACING.sm },
   footer: { gap: SPACING.sm, paddingTop: SPACING.sm, paddingHorizontal: SPACING.sm },

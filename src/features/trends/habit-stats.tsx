@@ -2,8 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
+import { ProgressBar } from '@/components/ui/progress-bar';
 import { SPACING } from '@/constants/theme';
 import { getMonthKey } from '@/domain/dates';
+import { MILESTONE_DAY_COUNTS } from '@/domain/progress';
 import { useAppState } from '@/stores/runtime-context';
 import {
   selectHabitSummary,
@@ -32,6 +34,22 @@ export function HabitStats({ habitId }: { habitId: string }): ReactNode {
       <Statistic label="Day streak" value={progress?.streak ?? UNKNOWN_VALUE} />
       {isPro && <Statistic label="Best streak" value={progress?.bestStreak ?? UNKNOWN_VALUE} />}
       {isPro && <CompletionStatistic habitId={habitId} />}
+      {!isPro && progress && <NextMilestone streak={progress.streak} />}
+    </View>
+  );
+}
+
+function NextMilestone({ streak }: { streak: number }): ReactNode {
+  const dayCount = MILESTONE_DAY_COUNTS.find((candidate) => candidate > streak);
+  if (!dayCount) return null;
+
+  const label = `${dayCount - streak} more to reach ${dayCount}`;
+  return (
+    <View style={styles.nextMilestone}>
+      <ProgressBar label={label} fraction={streak / dayCount} />
+      <AppText aria-hidden variant="caption" color="textSecondary">
+        {label}
+      </AppText>
     </View>
   );
 }
@@ -62,4 +80,5 @@ function Statistic({ label, value }: { label: string; value: number | string }):
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
   statistic: { flexGrow: 1 },
+  nextMilestone: { flexGrow: 5, justifyContent: 'flex-end', gap: SPACING.md },
 });

@@ -117,6 +117,6 @@ const styles = StyleSheet.create({
     padding: SPACING.sm,
     borderRadius: RADII.card,
   },
-  thumbnail: { width: 50, height: 50, borderRadius: SPACING.lg },
+  thumbnail: { width: 54, height: 54, borderRadius: SPACING.lg },
   text: { flex: 1 },
 });

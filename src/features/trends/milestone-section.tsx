@@ -109,7 +109,13 @@ function TileText({ dayCount, caption, color }: TileTextProps): ReactNode {
       >
         {dayCount}
       </AppText>
-      <AppText variant="badge" color={color} isCentered maxFontSizeMultiplier={1.5}>
+      <AppText
+        variant="badge"
+        color={color}
+        isCentered
+        maxFontSizeMultiplier={1.5}
+        style={styles.caption}
+      >
         {caption}
       </AppText>
     </View>
@@ -129,5 +135,6 @@ const styles = StyleSheet.create({
   },
   upcomingTile: { borderWidth: 1, borderStyle: 'dashed' },
   tileText: { paddingBottom: SPACING.sm },
+  caption: { fontSize: 12 },
   dayCount: { marginBottom: -SPACING.xs },
 });

@@ -11,7 +11,6 @@ import { formatAxisLabel, formatSpokenSummary } from './trend-text';
 
 const CHART_HEIGHT = 168;
 const MAX_BAR_RADIUS = 6;
-const UNSELECTED_BAR_OPACITY = 0.35;
 
 /** Keeps a day at 0% visible, so that it differs from the gap of a rest day. */
 const MIN_BAR_HEIGHT = 4;
@@ -28,8 +27,10 @@ export function TrendChart({ trend, selectedIndex, onSelectIndex }: TrendChartPr
 
   function renderBar({ bar }: BarChartRenderBarProps): ReactNode {
     const height = Math.max(MIN_BAR_HEIGHT, bar.height);
-    const isSelected = bar.dataIndex === selectedIndex;
-    const isEmphasized = isSelected || trend.dayCount === 365 || bar.value === 100;
+    const isEmphasized =
+      selectedIndex === null
+        ? trend.dayCount === 365 || bar.value === 100
+        : bar.dataIndex === selectedIndex;
     return (
       <Rect
         x={bar.x}
@@ -38,7 +39,6 @@ export function TrendChart({ trend, selectedIndex, onSelectIndex }: TrendChartPr
         height={height}
         rx={Math.min(MAX_BAR_RADIUS, bar.width / 2, height / 2)}
         fill={isEmphasized ? colors.success : colors.successMuted}
-        opacity={selectedIndex === null || isSelected ? 1 : UNSELECTED_BAR_OPACITY}
       />
     );
   }

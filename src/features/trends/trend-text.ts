@@ -34,11 +34,11 @@ export function formatPercentChange(percentChange: number): string {
   return `${percentChange > 0 ? 'Up' : 'Down'} ${formatCount(Math.abs(percentChange), 'point')}`;
 }
 
-/** "Today", "Friday 1 Jan" or "January 2027" */
+/** "Today", "Fri 1 Jan" or "January 2027" */
 export function formatBarPeriod(trend: Trend, bar: TrendBar): string {
   if (trend.dayCount === 365) return formatMonthAndYear(bar.date);
   if (bar === trend.bars.at(-1)) return 'Today';
-  return `${formatWeekday(bar.date)} ${formatShortDate(bar.date)}`;
+  return `${formatWeekday(bar.date).slice(0, 3)} ${formatShortDate(bar.date)}`;
 }
 
 /** Returns an empty string for most bars, so that the labels do not overlap. */

@@ -1,11 +1,13 @@
 import { useRouter } from 'expo-router';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { LargeTitle } from '@/components/ui/large-title';
 import { Screen } from '@/components/ui/screen';
+import { SPACING } from '@/constants/theme';
 import type { TrendDayCount } from '@/domain/trends';
 import { updateCheckpoint } from '@/stores/history-actions';
 import { logFailure } from '@/stores/runtime';
@@ -20,7 +22,7 @@ import { PreviewCard } from './preview-card';
 import { StreakSection } from './streak-section';
 import { TrendCard } from './trend-card';
 
-const STREAK_PLACEHOLDER_HEIGHT = 120;
+const PLACEHOLDER_HEIGHT = 96;
 
 export function TrendsScreen(): ReactNode {
   const hasHabits = useAppState((state) => state.catalog.habits.length > 0);
@@ -39,8 +41,8 @@ function ProTrends(): ReactNode {
         title="Trends"
         accessory={<PeriodPicker value={dayCount} onChange={setDayCount} />}
       />
-      <TrendCard dayCount={dayCount} />
       <ProgressBoundary>
+        <TrendCard dayCount={dayCount} />
         <MilestoneSection />
         <StreakSection />
       </ProgressBoundary>
@@ -92,12 +94,17 @@ function ProgressBoundary({ children }: { children: ReactNode }): ReactNode {
   if (isProgressKnown) return children;
 
   return (
-    <Card>
+    <Card style={styles.placeholderCard}>
+      <ChartIllustration isEmpty />
       <HistoryPlaceholder
         hasFailed={hasUnreadableHistory}
         retryLoading={() => logFailure(runtime, 'Checkpoint retry', updateCheckpoint(runtime))}
-        minHeight={STREAK_PLACEHOLDER_HEIGHT}
+        minHeight={PLACEHOLDER_HEIGHT}
       />
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  placeholderCard: { gap: SPACING.lg },
+});
