@@ -116,7 +116,7 @@ captureLaunch(
   'Skipped 3 times',
 );
 
-captureLaunch('today-choose-four', { scenario: 'lapsed' }, 'Choose four habits.');
+captureLaunch('today-choose-four', { scenario: 'lapsed' }, 'Choose four habits');
 
 captureState('today-ring', openRingCard);
 
@@ -132,7 +132,11 @@ captureLaunch(
   'Connect health data in Settings',
 );
 
-captureLaunch('today-longest-text', { seed: LONGEST_TEXT_SEED }, 'laughing too');
+captureLaunch(
+  'today-longest-text',
+  { seed: LONGEST_TEXT_SEED, timestamp: Date.parse('2027-09-29T09:41:00Z') },
+  'laughing too',
+);
 
 captureLaunch(
   'today-chinese',

@@ -25,5 +25,5 @@ export function StackEdges(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  edge: { borderRadius: RADII.poster, opacity: 0.5 },
+  edge: { borderRadius: RADII.poster, opacity: 0.5, transformOrigin: 'bottom' },
 });

@@ -28,7 +28,7 @@ export function TodayScreen({ overlay }: TodayScreenProps): ReactNode {
 
   return (
     <View style={[styles.screen, { backgroundColor: colors.background }]}>
-      {renderLayout(layout, controller)}
+      <View style={styles.layout}>{renderLayout(layout, controller)}</View>
       <ConfirmationSheet
         isVisible={dayClosing.isConfirming}
         title="Close the day?"
@@ -61,4 +61,6 @@ function renderLayout(layout: TodayLayout, controller: DeckController): ReactNod
 
 const styles = StyleSheet.create({
   screen: { flex: 1, overflow: 'hidden' },
+  // A stacking context of its own keeps the raised card below the overlay.
+  layout: { flex: 1, zIndex: 0 },
 });

@@ -47,21 +47,6 @@ export function PosterText({ sceneId, word, line, status }: PosterTextProps): Re
     SMALLEST_SIZE;
   const isOverflowing = (heightsBySize.get(size) ?? 0) > availableHeight;
 
-  const content = (
-    <View
-      onLayout={({ nativeEvent: { layout } }) => {
-        if (layout.height > 0) setHeightsBySize(new Map(heightsBySize).set(size, layout.height));
-      }}
-      style={{ paddingHorizontal: size.padding, paddingBottom: size.padding }}
-    >
-      {status}
-      <PosterWord word={word} fontSize={size.wordFontSize} />
-      <AppText testID="poster-line" variant={size.lineVariant} color="posterText">
-        {line}
-      </AppText>
-    </View>
-  );
-
   return (
     <View
       onLayout={({ nativeEvent: { layout } }) => {
@@ -70,7 +55,21 @@ export function PosterText({ sceneId, word, line, status }: PosterTextProps): Re
       style={styles.container}
     >
       <PosterScrim sceneId={sceneId} fadeHeight={size.wordFontSize} style={styles.scrim}>
-        {isOverflowing ? <ScrollView persistentScrollbar>{content}</ScrollView> : content}
+        <ScrollView scrollEnabled={isOverflowing} persistentScrollbar style={styles.viewport}>
+          <View
+            onLayout={({ nativeEvent: { layout } }) => {
+              if (layout.height > 0)
+                setHeightsBySize(new Map(heightsBySize).set(size, layout.height));
+            }}
+            style={{ paddingHorizontal: size.padding, paddingBottom: size.padding }}
+          >
+            {status}
+            <PosterWord word={word} fontSize={size.wordFontSize} />
+            <AppText testID="poster-line" variant={size.lineVariant} color="posterText">
+              {line}
+            </AppText>
+          </View>
+        </ScrollView>
       </PosterScrim>
     </View>
   );
@@ -78,5 +77,6 @@ export function PosterText({ sceneId, word, line, status }: PosterTextProps): Re
 
 const styles = StyleSheet.create({
   container: { flex: 1, justifyContent: 'flex-end' },
+  viewport: { flexGrow: 0 },
   scrim: { flexShrink: 1 },
 });

@@ -18,6 +18,8 @@ interface PosterTileProps {
   word: string;
   caption?: string;
   wordFontSize?: number;
+  /** See `SceneImage`. */
+  verticalPosition?: number;
   /** Darkens the scene, but not the text. */
   isDimmed?: boolean;
   /** Sets the size of the tile. */
@@ -32,6 +34,7 @@ export function PosterTile({
   word,
   caption,
   wordFontSize = 30,
+  verticalPosition,
   isDimmed = false,
   style,
   children,
@@ -41,7 +44,11 @@ export function PosterTile({
 
   return (
     <View style={[styles.tile, style]}>
-      <SceneImage sceneId={sceneId} style={StyleSheet.absoluteFill} />
+      <SceneImage
+        sceneId={sceneId}
+        verticalPosition={verticalPosition}
+        style={StyleSheet.absoluteFill}
+      />
       {isDimmed && (
         <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.posterOverlay }]} />
       )}

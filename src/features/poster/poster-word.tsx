@@ -32,7 +32,7 @@ export function PosterWord({
   const [availableWidth, setAvailableWidth] = useState(Infinity);
   const [measurement, setMeasurement] = useState({ word: '', widthEm: 0 });
 
-  const fittingFontSize = availableWidth / (measurement.widthEm + OVERHANG_EM / 2);
+  const fittingFontSize = availableWidth / measurement.widthEm;
   const fontSize = Math.min(maxFontSize, Math.max(1, Math.floor(fittingFontSize)));
   const lineHeight = Math.ceil(fontSize * LINE_HEIGHT_EM);
   const overhang = Math.ceil(fontSize * OVERHANG_EM);
@@ -59,7 +59,12 @@ export function PosterWord({
           color={color}
           allowFontScaling={false}
           onLayout={measureText}
-          style={{ fontSize, lineHeight, letterSpacing: fontSize * LETTER_SPACING_EM }}
+          style={{
+            fontSize,
+            lineHeight,
+            letterSpacing: fontSize * LETTER_SPACING_EM,
+            paddingEnd: overhang / 2,
+          }}
         >
           {word}
         </AppText>
