@@ -27,7 +27,7 @@ export function LargeTitle({
             {overline}
           </AppText>
         )}
-        <AppText role="heading" variant={variant}>
+        <AppText role="heading" variant={variant} allowFontScaling={variant !== 'display'}>
           {title}
         </AppText>
       </View>

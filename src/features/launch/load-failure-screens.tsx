@@ -3,7 +3,8 @@ import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { ConfirmationSheet } from '@/components/ui/confirmation-sheet';
 import { Notice } from '@/components/ui/notice';
-import { deleteLocalData, loadStoredData } from '@/stores/launch-actions';
+import { deleteAllData } from '@/stores/data-deletion';
+import { loadStoredData } from '@/stores/launch-actions';
 import { logFailure } from '@/stores/runtime';
 import { useRuntime } from '@/stores/runtime-context';
 
@@ -28,7 +29,7 @@ export function UnreadableDataScreen(): ReactNode {
         message="This deletes the habits and history on this phone for good. A backup file or cloud copy can be restored afterwards."
         confirmLabel="Delete and start over"
         isDestructive
-        onConfirm={() => logFailure(runtime, 'Deleting local data', deleteLocalData(runtime))}
+        onConfirm={() => logFailure(runtime, 'Deleting local data', deleteAllData(runtime))}
         onCancel={() => setIsConfirming(false)}
       />
     </ProblemScreen>
