@@ -14,7 +14,10 @@ const ANDROID_WIDGET_DRAWABLES = 'modules/companions/android/src/main/res/drawab
 const WEAR_DRAWABLES = 'wear/src/main/res/drawable-nodpi';
 
 /** WidgetKit refuses an image with many more pixels than the widget has. */
-const SCENE_SIZE = { width: 480, height: 720 };
+const SCENE_SIZE = { width: 480, height: 640 };
+
+/** Omits the top of the sky, so that a widget's centred crop has the subject above its text. */
+const SCENE_VERTICAL_POSITION = 1;
 
 const WEAR_ICON_SIZE = 324;
 
@@ -41,7 +44,7 @@ export async function buildCompanionAssets(adaptiveIconExtent: number): Promise<
 }
 
 async function writeScene(sceneId: SceneId): Promise<void> {
-  const image = await renderScene(sceneId, SCENE_SIZE);
+  const image = await renderScene(sceneId, SCENE_SIZE, SCENE_VERTICAL_POSITION);
   const drawablePath = `${ANDROID_SHARED_RESOURCES}/drawable-nodpi/scene_${sceneId}.webp`;
   await image
     .clone()
