@@ -1,4 +1,5 @@
 const { readdirSync } = require('node:fs');
+const path = require('node:path');
 
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
@@ -61,7 +62,11 @@ module.exports = defineConfig([
   ]),
   expoConfig,
   {
-    settings: { 'import/resolver': { typescript: { project: './tsconfig.json' } } },
+    settings: {
+      // dev/ has a package.json of its own, but uses the packages of the root.
+      'import/external-module-folders': ['node_modules', path.resolve('node_modules')],
+      'import/resolver': { typescript: { project: './tsconfig.json' } },
+    },
     rules: {
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': ['error', { zones: [...layerZones, ...featureZones] }],
