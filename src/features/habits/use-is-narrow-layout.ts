@@ -1,9 +1,13 @@
 import { useWindowDimensions } from 'react-native';
 
+import { usePageFrame } from '@/hooks/use-page-frame';
+
 const MIN_REGULAR_WIDTH = 360;
 
-/** True on a small phone, and when enlarged text leaves as little room. */
+/** True on a small phone or fold page, and when enlarged text leaves as little room. */
 export function useIsNarrowLayout(): boolean {
   const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < MIN_REGULAR_WIDTH;
+  const { marginStart, marginEnd } = usePageFrame();
+  const pageWidth = width - Number(marginStart ?? marginEnd ?? 0);
+  return pageWidth / fontScale < MIN_REGULAR_WIDTH;
 }

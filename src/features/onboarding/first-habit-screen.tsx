@@ -2,7 +2,6 @@ import { Redirect } from 'expo-router';
 import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 
-import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { Chip, ChipGroup } from '@/components/ui/chip';
 import { IconButton } from '@/components/ui/icon-button';
@@ -26,6 +25,7 @@ import { useRuntime } from '@/stores/runtime-context';
 
 import { useNameDraft } from './name-draft';
 import { PosterPreview } from './poster-preview';
+import { StepTitle } from './step-title';
 
 const PRESET_TITLES = ['Walk', 'Read', 'Meditate', 'Train', 'Drink water', 'Sleep early'] as const;
 
@@ -74,7 +74,7 @@ export function FirstHabitScreen(): ReactNode {
       }
       scrollRef={scrollRef}
     >
-      <AppText role="heading" variant="title">{`Pick your first habit, ${firstName}`}</AppText>
+      <StepTitle text={`Pick your first habit, ${firstName}`} />
       <PosterPreview sceneId={sceneId} word={word || 'Begin'} caption={`Day one, ${firstName}.`} />
       <ChipGroup label="First habit">
         {PRESET_TITLES.map((preset) => (

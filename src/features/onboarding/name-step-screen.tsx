@@ -9,11 +9,12 @@ import { Screen } from '@/components/ui/screen';
 import { TextField } from '@/components/ui/text-field';
 import { SPACING } from '@/constants/theme';
 import { getTextError, nameSchema } from '@/domain/text-fields';
-import { PosterHero } from '@/features/habits/poster-hero';
+import { PosterHero } from '@/features/poster/poster-hero';
 import { createProfile } from '@/stores/profile-actions';
 import { useAppState, useRuntime } from '@/stores/runtime-context';
 
 import { useNameDraft } from './name-draft';
+import { StepTitle } from './step-title';
 
 export function NameStepScreen(): ReactNode {
   const runtime = useRuntime();
@@ -58,9 +59,7 @@ export function NameStepScreen(): ReactNode {
       }
       scrollRef={scrollRef}
     >
-      <AppText role="heading" variant="title">
-        What should we call you?
-      </AppText>
+      <StepTitle text="What should we call you?" />
       <TextField
         label="First name"
         value={firstName}

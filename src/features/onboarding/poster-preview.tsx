@@ -5,7 +5,7 @@ import type { SceneId } from '@/domain/scenes';
 import { PosterTile } from '@/features/poster/poster-tile';
 import { useTheme } from '@/hooks/use-theme';
 
-const MIN_HEIGHT = 140;
+const MIN_HEIGHT = 124;
 const MAX_HEIGHT = 380;
 const MIN_HEIGHT_FOR_CAPTION = 220;
 const WORD_SIZE_PER_HEIGHT = 0.16;

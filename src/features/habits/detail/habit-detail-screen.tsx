@@ -4,12 +4,12 @@ import type { ReactNode } from 'react';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import type { HabitSummary } from '@/domain/habit-summary';
-import { PosterHero } from '@/features/habits/poster-hero';
+import { PosterHero } from '@/features/poster/poster-hero';
 import { formatWeekdays } from '@/formatting/date-text';
 import { useCalendarPreferences } from '@/hooks/use-calendar-preferences';
 import { useCloseScreen } from '@/hooks/use-close-screen';
 import { useAppState } from '@/stores/runtime-context';
-import { selectHabitSummary } from '@/stores/selectors';
+import { selectHabitSummary, selectIsPro } from '@/stores/selectors';
 
 import { isEditable, isWritable } from '../habit-permissions';
 import { getEditorHref } from '../habit-routes';
@@ -34,6 +34,7 @@ export function HabitDetailScreen({
   history,
 }: HabitDetailScreenProps): ReactNode {
   const summary = useAppState((state) => selectHabitSummary(state, habitId));
+  const isPro = useAppState(selectIsPro);
   if (!summary) return <MissingHabitScreen />;
   const { habit, status } = summary;
 
@@ -44,8 +45,10 @@ export function HabitDetailScreen({
       {motivation}
       {habit.kind !== 'manual' && status === 'active' && <RingProgressCard kind={habit.kind} />}
       {isWritable(summary) && <RecentDays summary={summary} />}
-      {history}
+      {isPro && history}
       {isWritable(summary) && <ScheduleSection summary={summary} />}
+      {/* Without Pro, the history is a locked preview, so it follows the usable controls. */}
+      {!isPro && history}
     </Screen>
   );
 }
@@ -55,12 +58,13 @@ function HabitHero({ summary }: { summary: HabitSummary }): ReactNode {
   const router = useRouter();
   const closeScreen = useCloseScreen();
   const { firstWeekdayIndex } = useCalendarPreferences();
+  const scheduleText = formatWeekdays(weekdays, firstWeekdayIndex);
 
   return (
     <PosterHero
       sceneId={habit.sceneId}
       word={habit.word}
-      caption={`${habit.title} · ${formatWeekdays(weekdays, firstWeekdayIndex)}`}
+      caption={habit.title === habit.word ? scheduleText : `${habit.title} · ${scheduleText}`}
     >
       <IconButton icon="chevronLeft" label="Back" variant="poster" onPress={closeScreen} />
       {isEditable(summary) && (

@@ -6,16 +6,12 @@ import { ListRow } from '@/components/ui/list-row';
 import type { HabitSummary } from '@/domain/habit-summary';
 import { formatFullDate, formatTime, formatWeekdays } from '@/formatting/date-text';
 import { useCalendarPreferences } from '@/hooks/use-calendar-preferences';
-import { resumeHabits } from '@/stores/habit-actions';
-import { useRuntime } from '@/stores/runtime-context';
 
-import { formatPause } from '../habit-text';
 import { PauseSheet } from '../pause-sheet';
 
-/** The schedule of an active or paused habit, with Pause or Resume. */
+/** The schedule of an active or paused habit, and the way to pause it. */
 export function ScheduleSection({ summary }: { summary: HabitSummary }): ReactNode {
-  const { habit, schedule, weekdays, status, resumeDate } = summary;
-  const runtime = useRuntime();
+  const { habit, schedule, weekdays, status } = summary;
   const router = useRouter();
   const { firstWeekdayIndex, uses24HourClock } = useCalendarPreferences();
   const [isPauseSheetVisible, setIsPauseSheetVisible] = useState(false);
@@ -38,17 +34,11 @@ export function ScheduleSection({ summary }: { summary: HabitSummary }): ReactNo
         ) : (
           <ListRow icon="rings" label="Ring settings" onPress={() => router.navigate('/health')} />
         )}
-        {status === 'paused' ? (
-          <ListRow
-            icon="play"
-            label="Resume habit"
-            description={formatPause(resumeDate)}
-            trailing={null}
-            onPress={() => resumeHabits(runtime, [habit.id])}
-          />
-        ) : (
-          <ListRow icon="pause" label="Pause habit" onPress={() => setIsPauseSheetVisible(true)} />
-        )}
+        <ListRow
+          icon="pause"
+          label={status === 'paused' ? 'Change pause' : 'Pause habit'}
+          onPress={() => setIsPauseSheetVisible(true)}
+        />
       </ListGroup>
       <PauseSheet
         isVisible={isPauseSheetVisible}

@@ -1,5 +1,12 @@
-import { useRef, useState, type ComponentType, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View, type ScrollView } from 'react-native';
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type ComponentType,
+  type ReactNode,
+} from 'react';
+import { Keyboard, StyleSheet, View, type LayoutChangeEvent, type ScrollView } from 'react-native';
 import { shallow } from 'zustand/shallow';
 
 import { AppText } from '@/components/ui/app-text';
@@ -23,12 +30,17 @@ import {
   applyEdits,
   getDraftErrors,
   toHabitInput,
-  type DraftErrors,
   type HabitDraft,
   type HabitEdits,
 } from './habit-draft';
 import { PosterFields } from './poster-fields';
 import { ScenePicker } from './scene-picker';
+
+/** How much of the form stays visible above an error that is scrolled into view. */
+const ERROR_TOP_MARGIN = 240;
+
+/** `submitted` lets the screen close without asking about edits, and `finished` closes it. */
+export type FormStatus = 'editing' | 'submitted' | 'finished';
 
 /** The fields that other features supply. */
 export interface EditorFieldComponents {
@@ -49,15 +61,12 @@ interface HabitFormProps extends EditorFieldComponents {
   title: string;
   /** The values of the fields that the user has not edited. */
   savedDraft: HabitDraft;
-  /** `submitted` lets the screen close without asking about edits, and `finished` closes it. */
   status: FormStatus;
   /** Called only with valid input. */
   onSave: (input: HabitInput) => void;
   /** Shown below the fields. */
   children?: ReactNode;
 }
-
-export type FormStatus = 'editing' | 'submitted' | 'finished';
 
 export function HabitForm({
   title,
@@ -71,31 +80,36 @@ export function HabitForm({
   const { firstWeekdayIndex } = useCalendarPreferences();
   const isMotionReduced = useReduceMotion();
   const scrollRef = useRef<ScrollView>(null);
-  const weekdaysOffsetRef = useRef(0);
-  const motivationOffsetRef = useRef(0);
+  const weekdaysBottomRef = useRef(0);
+  const reasonBottomRef = useRef(0);
   const [edits, setEdits] = useState<HabitEdits>({});
-  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const [failedSubmitCount, setFailedSubmitCount] = useState(0);
 
   const draft = applyEdits(savedDraft, edits);
   const errors = getDraftErrors(draft);
-  const visibleErrors = hasSubmitted ? errors : null;
+  const visibleErrors = failedSubmitCount > 0 ? errors : null;
+
+  const scrollToFirstError = useEffectEvent(() => {
+    const fieldBottom = errors?.weekdays ? weekdaysBottomRef.current : reasonBottomRef.current;
+    const offset = errors?.title || errors?.word ? 0 : fieldBottom - ERROR_TOP_MARGIN;
+    scrollRef.current?.scrollTo({ y: offset, animated: !isMotionReduced });
+  });
+
+  // In an effect, because an error below the last field must be rendered to be reachable.
+  useEffect(() => {
+    if (failedSubmitCount > 0) scrollToFirstError();
+  }, [failedSubmitCount]);
 
   function editDraft(newEdits: HabitEdits): void {
     setEdits((previousEdits) => ({ ...previousEdits, ...newEdits }));
   }
 
-  function getFirstErrorOffset(draftErrors: DraftErrors): number {
-    if (draftErrors.title || draftErrors.word) return 0;
-    return draftErrors.weekdays ? weekdaysOffsetRef.current : motivationOffsetRef.current;
-  }
-
   function submitDraft(): void {
     if (status !== 'editing') return;
-    setHasSubmitted(true);
     Keyboard.dismiss();
     if (errors) {
       playHaptic('warning');
-      scrollRef.current?.scrollTo({ y: getFirstErrorOffset(errors), animated: !isMotionReduced });
+      setFailedSubmitCount(failedSubmitCount + 1);
     } else {
       onSave(toHabitInput(draft));
     }
@@ -111,7 +125,7 @@ export function HabitForm({
       <Section title="Scene" accessory={<SectionValue text={SCENE_NAMES[draft.sceneId]} />}>
         <ScenePicker value={draft.sceneId} onChange={(sceneId) => editDraft({ sceneId })} />
       </Section>
-      <View onLayout={({ nativeEvent }) => (weekdaysOffsetRef.current = nativeEvent.layout.y)}>
+      <View onLayout={(event) => (weekdaysBottomRef.current = getBottomEdge(event))}>
         <Section
           title="Days"
           accessory={
@@ -127,7 +141,7 @@ export function HabitForm({
         onChange={(reminderTime) => editDraft({ reminderTime })}
       />
       <View
-        onLayout={({ nativeEvent }) => (motivationOffsetRef.current = nativeEvent.layout.y)}
+        onLayout={(event) => (reasonBottomRef.current = getBottomEdge(event))}
         style={styles.motivation}
       >
         <MotivationFields
@@ -145,6 +159,10 @@ export function HabitForm({
       />
     </Screen>
   );
+}
+
+function getBottomEdge({ nativeEvent: { layout } }: LayoutChangeEvent): number {
+  return layout.y + layout.height;
 }
 
 function SectionValue({ text }: { text: string }): ReactNode {

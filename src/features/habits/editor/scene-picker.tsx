@@ -24,13 +24,15 @@ export function ScenePicker({ value, onChange }: ScenePickerProps): ReactNode {
   const { colors } = useTheme();
   const isMotionReduced = useReduceMotion();
   const listRef = useRef<FlatList<SceneId>>(null);
-  const [isMeasured, setIsMeasured] = useState(false);
+  const [listWidth, setListWidth] = useState(0);
+  const [contentWidth, setContentWidth] = useState(0);
 
   useEffect(() => {
-    if (!isMeasured) return;
+    // `scrollToIndex` needs both measurements, which arrive in either order.
+    if (listWidth === 0 || contentWidth === 0) return;
     const index = SCENE_IDS.indexOf(value);
     listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: !isMotionReduced });
-  }, [value, isMeasured, isMotionReduced]);
+  }, [value, listWidth, contentWidth, isMotionReduced]);
 
   return (
     <FlatList
@@ -49,7 +51,8 @@ export function ScenePicker({ value, onChange }: ScenePickerProps): ReactNode {
       })}
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
-      onContentSizeChange={() => setIsMeasured(true)}
+      onLayout={({ nativeEvent }) => setListWidth(nativeEvent.layout.width)}
+      onContentSizeChange={(width) => setContentWidth(width)}
       style={styles.list}
       contentContainerStyle={styles.content}
       renderItem={({ item: sceneId }) => (

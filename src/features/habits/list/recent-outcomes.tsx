@@ -10,7 +10,7 @@ export function RecentOutcomes({ outcomes }: { outcomes: DayOutcome[] }): ReactN
   const { colors } = useTheme();
   const outcomeStyles: Record<DayOutcome, ViewStyle> = {
     done: { backgroundColor: colors.success },
-    open: { borderWidth: 1, borderColor: colors.success },
+    open: { borderColor: colors.success },
     missed: { backgroundColor: colors.border },
     skipped: { backgroundColor: colors.border },
     unscheduled: { backgroundColor: colors.successMuted, transform: [{ scale: 0.3 }] },
@@ -27,5 +27,5 @@ export function RecentOutcomes({ outcomes }: { outcomes: DayOutcome[] }): ReactN
 
 const styles = StyleSheet.create({
   row: { maxWidth: 122, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, marginTop: 5 },
-  mark: { flex: 1, aspectRatio: 1, borderRadius: 5 },
+  mark: { flex: 1, aspectRatio: 1, borderWidth: 1, borderColor: 'transparent', borderRadius: 5 },
 });

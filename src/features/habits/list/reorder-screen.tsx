@@ -1,75 +1,66 @@
-import type { ReactNode } from 'react';
-import { AccessibilityInfo, type ScrollView } from 'react-native';
-import { useAnimatedRef } from 'react-native-reanimated';
-import Sortable from 'react-native-sortables';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
+import { createSelector } from 'reselect';
 
 import { AppText } from '@/components/ui/app-text';
-import { playHaptic } from '@/components/ui/haptics';
 import { Screen } from '@/components/ui/screen';
 import { TitleBar } from '@/components/ui/title-bar';
-import { ENTER_DURATION_MS } from '@/constants/motion';
-import { SPACING } from '@/constants/theme';
+import { TEXT_STYLES } from '@/constants/theme';
 import type { Habit } from '@/domain/records';
-import { useReduceMotion } from '@/hooks/use-reduce-motion';
 import { reorderHabits } from '@/stores/habit-actions';
 import { useAppState, useRuntime } from '@/stores/runtime-context';
 
 import { selectWritableSummaries } from '../habit-selectors';
+import { moveItem } from './move-item';
 import { ReorderRow } from './reorder-row';
 
-const DRAGGED_ROW_SCALE = 1.03;
+/** Rows have equal heights, with room for a title of two lines. */
+const TITLE_HEIGHT = 2 * TEXT_STYLES.button.lineHeight;
+const SPACE_BETWEEN_TITLES = 40;
+
+const selectWritableIds = createSelector([selectWritableSummaries], (summaries) =>
+  summaries.map(({ habit }) => habit.id),
+);
 
 /** Each move is saved at once. */
 export function ReorderScreen(): ReactNode {
   const runtime = useRuntime();
-  const habits = useAppState(selectWritableSummaries).map(({ habit }) => habit);
-  const scrollRef = useAnimatedRef<ScrollView>();
-  const isMotionReduced = useReduceMotion();
+  const summaries = useAppState(selectWritableSummaries);
+  const savedIds = useAppState(selectWritableIds);
+  const displayedIds = useSharedValue(savedIds);
+  const { fontScale } = useWindowDimensions();
+  const rowInterval = Math.ceil(TITLE_HEIGHT * fontScale) + SPACE_BETWEEN_TITLES;
+
+  useEffect(() => {
+    displayedIds.set(savedIds);
+  }, [displayedIds, savedIds]);
 
   function moveHabit(habit: Habit, toIndex: number): void {
-    const orderedIds = habits.map(({ id }) => id).filter((id) => id !== habit.id);
-    orderedIds.splice(toIndex, 0, habit.id);
-    reorderHabits(runtime, orderedIds);
+    reorderHabits(runtime, moveItem(savedIds, habit.id, toIndex));
     AccessibilityInfo.announceForAccessibility(
-      `${habit.title}, ${toIndex + 1} of ${habits.length}`,
+      `${habit.title}, ${toIndex + 1} of ${savedIds.length}`,
     );
   }
 
   return (
-    <Screen header={<TitleBar title="Reorder" />} scrollRef={scrollRef}>
+    <Screen header={<TitleBar title="Reorder" />}>
       <AppText color="textSecondary">
-        Each day’s deck starts in this order. Hold a habit to drag it, or use the arrows.
+        Each day’s deck starts in this order. Drag a habit by its handle, or use the arrows.
       </AppText>
-      <Sortable.Grid
-        data={habits}
-        renderItem={({ item, index }) => (
+      <View style={{ height: summaries.length * rowInterval }}>
+        {summaries.map(({ habit }, index) => (
           <ReorderRow
-            habit={item}
+            key={habit.id}
+            habit={habit}
             index={index}
-            rowCount={habits.length}
-            onMove={(toIndex) => moveHabit(item, toIndex)}
+            isLast={index === summaries.length - 1}
+            rowInterval={rowInterval}
+            displayedIds={displayedIds}
+            onMove={(toIndex) => moveHabit(habit, toIndex)}
           />
-        )}
-        rowGap={SPACING.md}
-        customHandle
-        overDrag="vertical"
-        scrollableRef={scrollRef}
-        enableActiveItemSnap={false}
-        activeItemScale={isMotionReduced ? 1 : DRAGGED_ROW_SCALE}
-        activeItemShadowOpacity={0}
-        dropAnimationDuration={isMotionReduced ? 0 : ENTER_DURATION_MS}
-        itemsLayoutTransitionMode={isMotionReduced ? 'reorder' : 'all'}
-        itemEntering={null}
-        itemExiting={null}
-        onDragStart={() => playHaptic('press')}
-        onOrderChange={() => playHaptic('selection')}
-        onDragEnd={({ data }) =>
-          reorderHabits(
-            runtime,
-            data.map(({ id }) => id),
-          )
-        }
-      />
+        ))}
+      </View>
     </Screen>
   );
 }

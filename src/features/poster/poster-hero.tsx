@@ -7,10 +7,10 @@ import { HERO_OVERLAP, useContentInsets } from '@/components/ui/screen';
 import { MAX_CONTENT_WIDTH, SCREEN_PADDING, SPACING } from '@/constants/theme';
 import type { SceneId } from '@/domain/scenes';
 
-import { PosterScrim } from '@/features/poster/poster-scrim';
-import { PosterWord } from '@/features/poster/poster-word';
-import { SCENE_ARTWORK } from '@/features/poster/scene-assets';
-import { SceneImage } from '@/features/poster/scene-image';
+import { PosterScrim } from './poster-scrim';
+import { PosterWord } from './poster-word';
+import { SCENE_ARTWORK } from './scene-assets';
+import { SceneImage } from './scene-image';
 
 interface PosterHeroProps {
   sceneId: SceneId;
@@ -57,7 +57,7 @@ export function PosterHero({
 }
 
 const styles = StyleSheet.create({
-  hero: { justifyContent: 'space-between', gap: 80 },
+  hero: { justifyContent: 'space-between', gap: 108 },
   column: {
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,
