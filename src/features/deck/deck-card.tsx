@@ -10,11 +10,11 @@ import { useTheme } from '@/hooks/use-theme';
 import { selectCardText } from '@/stores/line-selectors';
 import { useAppState } from '@/stores/runtime-context';
 
+import { createCardGesture } from './card-gesture';
 import { CardStatusBadge } from './card-status-badge';
-import type { StackCard } from './stack-cards';
+import { isTopCard, type StackCard } from './stack-cards';
 import { SwipeLabels } from './swipe-labels';
 import type { SwipeArea } from './swipe-rules';
-import { useCardGesture } from './use-card-gesture';
 import { useCardMotion } from './use-card-motion';
 
 interface DeckCardProps {
@@ -35,11 +35,18 @@ export function DeckCard({
   const { colors, shadows } = useTheme();
   const { habit, progress } = card.summary;
   const { word, line } = useAppState((state) => selectCardText(state, habit.id));
-  const isTop = card.depth === 0 && card.exitAction === null;
+  const isTop = isTopCard(card);
 
   const motion = useCardMotion(card, area.cardWidth, topSwipeProgress);
   const canComplete = habit.kind === 'manual';
-  const gesture = useCardGesture({ isEnabled: isTop, canComplete, area, motion, onSwipe, onTap });
+  const gesture = createCardGesture({
+    isEnabled: isTop,
+    canComplete,
+    area,
+    motion,
+    onSwipe,
+    onTap,
+  });
 
   return (
     <GestureDetector gesture={gesture}>
@@ -68,7 +75,7 @@ export function DeckCard({
           style={[
             StyleSheet.absoluteFill,
             styles.tint,
-            { backgroundColor: colors.successMuted },
+            { backgroundColor: colors.posterText },
             motion.tintStyle,
           ]}
         />

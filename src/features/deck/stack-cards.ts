@@ -25,6 +25,10 @@ export function getTopCard(deck: Deck): HabitSummary | undefined {
   return deck.isClosed ? undefined : deck.remaining[0];
 }
 
+export function isTopCard({ depth, exitAction }: StackCard): boolean {
+  return depth === 0 && exitAction === null;
+}
+
 /** Changes whenever the buttons under the stack act on something else. */
 export function getTopKey(deck: Deck): string {
   const topCard = getTopCard(deck);

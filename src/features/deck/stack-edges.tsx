@@ -10,7 +10,7 @@ export const EDGE_DEPTHS = [2, 1];
 
 /** The cards behind the top two show only their bottom edges, so they are plain views. */
 export function StackEdges(): ReactNode {
-  const backgroundColor = useTheme().colors.successMuted;
+  const backgroundColor = useTheme().colors.accent;
 
   return EDGE_DEPTHS.map((depth) => (
     <View
@@ -25,5 +25,5 @@ export function StackEdges(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  edge: { borderRadius: RADII.poster, opacity: 0.5, transformOrigin: 'bottom' },
+  edge: { borderRadius: RADII.poster, opacity: 0.35, transformOrigin: 'bottom' },
 });

@@ -19,13 +19,13 @@ import { ENTER_TIMING, EXIT_TIMING } from '@/constants/motion';
 import type { CardAction } from '@/domain/cards';
 import { useReduceMotion } from '@/hooks/use-reduce-motion';
 
-import type { StackCard } from './stack-cards';
+import { isTopCard, type StackCard } from './stack-cards';
 
 /** How far each card shows below the one in front of it. */
 export const STACK_OFFSET = 8;
 
 const STACK_SCALE_STEP = 0.06;
-const STACK_TINT_OPACITY = 0.4;
+const STACK_TINT_OPACITY = 0.3;
 const MAX_ROTATION_DEGREES = 10;
 const EXIT_WIDTH_FACTOR = 1.35;
 
@@ -65,13 +65,14 @@ export function getDepthTransform(depth: number): [{ translateY: number }, { sca
 
 /** The top card publishes its progress to `topSwipeProgress`, and the next card rises with it. */
 export function useCardMotion(
-  { depth, exitAction, returnAction }: StackCard,
+  card: StackCard,
   cardWidth: number,
   topSwipeProgress: SharedValue<number>,
 ): CardMotion {
+  const { depth, exitAction, returnAction } = card;
   const isMotionReduced = useReduceMotion();
   const exitDistance = cardWidth * EXIT_WIDTH_FACTOR;
-  const isTop = depth === 0 && exitAction === null;
+  const isTop = isTopCard(card);
 
   const offsetX = useSharedValue(returnAction ? ACTION_DIRECTIONS[returnAction] * exitDistance : 0);
   const offsetY = useSharedValue(0);

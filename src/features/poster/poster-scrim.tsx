@@ -10,7 +10,7 @@ import { SCENE_ARTWORK } from './scene-assets';
 const SCRIM_OPACITY = 0.68;
 
 /** The part of the gradient that lies above the children. */
-const FADE_OVERHANG_FRACTION = 0.7;
+const FADE_OVERHANG_FRACTION = 0.8;
 
 interface PosterScrimProps {
   sceneId: SceneId;

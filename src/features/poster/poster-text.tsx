@@ -61,11 +61,16 @@ export function PosterText({ sceneId, word, line, status }: PosterTextProps): Re
               if (layout.height > 0)
                 setHeightsBySize(new Map(heightsBySize).set(size, layout.height));
             }}
-            style={{ paddingHorizontal: size.padding, paddingBottom: size.padding }}
+            style={{ padding: size.padding, paddingTop: SPACING.xs }}
           >
             {status}
             <PosterWord word={word} fontSize={size.wordFontSize} />
-            <AppText testID="poster-line" variant={size.lineVariant} color="posterText">
+            <AppText
+              testID="poster-line"
+              variant={size.lineVariant}
+              color="posterText"
+              style={styles.line}
+            >
               {line}
             </AppText>
           </View>
@@ -78,5 +83,7 @@ export function PosterText({ sceneId, word, line, status }: PosterTextProps): Re
 const styles = StyleSheet.create({
   container: { flex: 1, justifyContent: 'flex-end' },
   viewport: { flexGrow: 0 },
+  // The line is English, also when it starts with a name in a right-to-left script.
+  line: { writingDirection: 'ltr' },
   scrim: { flexShrink: 1 },
 });

@@ -22,7 +22,7 @@ interface CardGestureOptions {
 }
 
 /** A drag runs on the UI thread and sets no React state until its release. */
-export function useCardGesture({
+export function createCardGesture({
   isEnabled,
   canComplete,
   area,
