@@ -21,8 +21,9 @@ export function createSystemFiles(): Files {
       const asset = (await getDocumentAsync({ copyToCacheDirectory: true })).assets?.[0];
       if (!asset) return null;
 
-      const file = new File(asset.uri);
-      await file.move(createTemporaryDirectory(), { overwrite: true });
+      // The picker's copy replaces the previous one, where `removeTemporaryFiles` finds it.
+      const file = new File(createTemporaryDirectory(), 'picked-file');
+      await new File(asset.uri).move(file, { overwrite: true });
       return { name: asset.name, byteCount: file.size, readBytes: () => file.bytes() };
     },
     async writeTemporaryFile(name, text) {

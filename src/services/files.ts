@@ -10,6 +10,6 @@ export interface Files {
   pickFile(): Promise<PickedFile | null>;
   /** Writes `text` as UTF-8, in place of any temporary file named `name`, and returns its URI. */
   writeTemporaryFile(name: string, text: string): Promise<string>;
-  /** Removes every written temporary file, and the app's copies of picked files. */
+  /** Removes every written temporary file, and the app's copy of the picked file. */
   removeTemporaryFiles(): Promise<void>;
 }

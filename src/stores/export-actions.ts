@@ -31,9 +31,8 @@ export async function shareExport(
   const { files, sharing } = runtime.services;
   const { name, extension, mimeType, buildText } = EXPORT_FORMATS[format];
   const text = await buildText(runtime, onProgress);
-  // The receiving app can read the file after the sheet closes, so the next transfer removes it.
-  await files.removeTemporaryFiles();
   const fileName = `sundeck-${name}-${runtime.store.getState().today}.${extension}`;
+  // The file stays in the cache, because the receiving app can read it after the sheet closes.
   const uri = await files.writeTemporaryFile(fileName, text);
   await sharing.shareFile({ uri, mimeType, dialogTitle: `Save your Sundeck ${name}` });
 }

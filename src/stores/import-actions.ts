@@ -7,7 +7,7 @@ import { ImportError } from '@/domain/backup/import-error';
 import { MAX_IMPORT_BYTES } from '@/domain/backup/import-limits';
 import {
   clearTombstones,
-  countMonthCompletions,
+  countCompletions,
   mergeImportedMonth,
 } from '@/domain/backup/import-merge';
 import { buildImportRecords } from '@/domain/backup/import-records';
@@ -29,12 +29,6 @@ const weekdayChoicesSchema = v.record(v.string(), weekdayMaskSchema);
 export interface ImportResult {
   habitCount: number;
   completionCount: number;
-}
-
-/** Opens the file picker, after removing the copy of any file that was picked before. */
-export async function pickImportFile({ services }: Runtime): Promise<PickedFile | null> {
-  await services.files.removeTemporaryFiles();
-  return services.files.pickFile();
 }
 
 /** Parses `file` and writes nothing. Rejects with `ImportError` or `AmbiguousDateError`. */
@@ -71,31 +65,31 @@ export async function applyImport(
   runtime.store.setState({ undo: null });
   updateCatalog(runtime, (catalog, { now }) => clearTombstones(catalog, imported.catalog, now));
 
+  const importedIds = imported.catalog.habits.map((habit) => habit.id);
+  const existingIds = importedIds.filter((id) => findRecord(localCatalog.habits, id));
   let completionCount = 0;
   for (const [index, [month, history]] of [...imported.months].entries()) {
-    completionCount += await importMonth(runtime, month, history);
+    const { local, merged } = await importMonth(runtime, month, history);
+    completionCount += countCompletions(merged, importedIds) - countCompletions(local, existingIds);
     await reportProgress((index + 1) / imported.months.size);
   }
 
   updateCatalog(runtime, (catalog) => mergeCatalogs(catalog, imported.catalog));
   await runtime.repository.flush();
-  const newHabits = imported.catalog.habits.filter(
-    ({ id }) => !findRecord(localCatalog.habits, id),
-  );
-  return { habitCount: newHabits.length, completionCount };
+  return { habitCount: importedIds.length - existingIds.length, completionCount };
 }
 
-/** Returns the number of completions that the month gained. */
+/** Stores the merged month, and returns it with the local month that it replaced. */
 async function importMonth(
   runtime: Runtime,
   month: MonthKey,
   imported: MonthHistory,
-): Promise<number> {
+): Promise<{ local: MonthHistory; merged: MonthHistory }> {
   await loadMonth(runtime, month);
   const local = getLoadedMonth(runtime, month);
   const deletedIds = getDeletedIds(runtime.store.getState().catalog);
   const merged = mergeImportedMonth(local, removeHabitCards(imported, deletedIds));
   updateMonth(runtime, month, () => merged);
   await runtime.repository.flush();
-  return countMonthCompletions(merged) - countMonthCompletions(local);
+  return { local, merged };
 }

@@ -1,5 +1,5 @@
-import { deleteHabit } from '@/stores/habit-actions';
 import { buildBackupText } from '@/stores/export-actions';
+import { deleteHabit } from '@/stores/habit-actions';
 
 import { getImportProblem, importFile } from './backup-support';
 // Frozen: every later release must open this file unchanged.

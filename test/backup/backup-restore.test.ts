@@ -1,5 +1,5 @@
-import { buildBackupText } from '@/stores/export-actions';
 import { applyCardAction, correctCard, undoCardAction } from '@/stores/deck-actions';
+import { buildBackupText } from '@/stores/export-actions';
 import { archiveHabits, deleteHabit } from '@/stores/habit-actions';
 import { purgeDeletedCards } from '@/stores/history-actions';
 import { selectFirstName } from '@/stores/selectors';

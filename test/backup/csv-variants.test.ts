@@ -1,6 +1,6 @@
 import { MAX_IMPORT_HABIT_COUNT } from '@/domain/backup/import-limits';
 
-import { getImportProblem, parseFile, parseHistory } from './backup-support';
+import { getImportProblem, parseDays, parseFile, parseHistory } from './backup-support';
 import { buildHabitBullCsv, buildSundeckCsv } from './file-builders';
 
 const VARIANTS: [string, (text: string) => string][] = [
@@ -52,6 +52,10 @@ test('takes names and states in any letter case', () => {
   expect(habits.map(({ name, days }) => [name, ...days.values()])).toEqual([
     ['Walk', 'done', 'missed'],
   ]);
+});
+
+test('takes a state that a keyboard ended with a period', () => {
+  expect(parseDays(buildSundeckCsv('Walk,2027-01-07,Done. '))).toEqual({ '2027-01-07': 'done' });
 });
 
 test.each([

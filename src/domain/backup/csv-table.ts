@@ -27,9 +27,9 @@ export interface CsvTable {
   createCellReader(column: string): (row: CsvRow) => string;
 }
 
-/** Makes `Habit Name`, `habit_name` and `HabitName` equal. */
+/** Makes `Habit Name`, `habit_name` and `HabitName.` equal. */
 export function normalizeKeyword(text: string): string {
-  return text.toLowerCase().replace(/[\s_?]/g, '');
+  return text.toLowerCase().replace(/[\s_.?]/g, '');
 }
 
 /** Returns the delimiter and the early row that name the most of `columns`. */

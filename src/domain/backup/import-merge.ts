@@ -2,7 +2,7 @@ import { EMPTY_CATALOG, type Catalog } from '../catalog';
 import type { Timestamp } from '../dates';
 import { getNextUpdatedAt } from '../edit-time';
 import { mergeCatalogs, mergeMonths } from '../merge';
-import type { CardsByDay, MonthHistory } from '../month-history';
+import type { MonthHistory } from '../month-history';
 
 /**
  * Marks every habit, person and goal of `imported` as not deleted. An id without a tombstone gets
@@ -33,10 +33,8 @@ export function mergeImportedMonth(local: MonthHistory, imported: MonthHistory):
   return mergeMonths(local, { ...imported, cards });
 }
 
-export function countCompletions(cardsByDay: CardsByDay = {}): number {
-  return Object.values(cardsByDay).filter((card) => card.state === 'done').length;
-}
-
-export function countMonthCompletions(history: MonthHistory): number {
-  return Object.values(history.cards).reduce((sum, cards) => sum + countCompletions(cards), 0);
+export function countCompletions(history: MonthHistory, habitIds: string[]): number {
+  return habitIds
+    .flatMap((habitId) => Object.values(history.cards[habitId] ?? {}))
+    .filter((card) => card.state === 'done').length;
 }

@@ -52,7 +52,7 @@ function previewBackupHabits({ catalog, months }: Backup, local: Catalog): Habit
       title,
       sceneId,
       status: getStatus(findRecord(local.habits, id), isArchived),
-      completionCount: histories.reduce((sum, { cards }) => sum + countCompletions(cards[id]), 0),
+      completionCount: histories.reduce((sum, history) => sum + countCompletions(history, [id]), 0),
       firstDate: entries[0]?.fromDate ?? null,
       proposedWeekdays: null,
     };

@@ -4,7 +4,7 @@ import { addDays, getWeekdayIndex, listDates, type LocalDate } from '../dates';
 import { getDayOutcome } from '../outcomes';
 import type { HabitMonth } from '../progress';
 import { EVERY_DAY, toWeekdayMask, type WeekdayMask } from '../weekdays';
-import { parseCsvTable, type CsvRow } from './csv-table';
+import { normalizeKeyword, parseCsvTable, type CsvRow } from './csv-table';
 import { createCellError } from './import-error';
 import {
   getDateRange,
@@ -64,7 +64,7 @@ export function* parseSundeckCsv(
   }
 
   function readState(row: CsvRow): ImportedState {
-    const state = STATES_BY_KEYWORD.get(readStateCell(row).toLowerCase());
+    const state = STATES_BY_KEYWORD.get(normalizeKeyword(readStateCell(row)));
     if (!state) throw createCellError('invalidState', row, readStateCell(row));
     return state;
   }

@@ -1,8 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/app-text';
-import { Card } from '@/components/ui/card';
 import { FieldError } from '@/components/ui/field-error';
 import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
@@ -12,6 +10,7 @@ import type { DateOrderQuestion } from '@/domain/backup/date-order';
 import type { DateOrder } from '@/domain/backup/date-parsing';
 import { formatFullDate } from '@/formatting/date-text';
 
+import { BannerPoster } from './banner-poster';
 import { OptionCard } from './option-card';
 import { ProgressButton } from './progress-button';
 
@@ -50,15 +49,7 @@ export function DateOrderStep({ question, readProgress, onAnswer }: DateOrderSte
 
   return (
     <Screen header={<TitleBar title="Import" />} footer={footer}>
-      <Card variant="highlight" style={styles.example}>
-        <AppText variant="overline" color="textSecondary">
-          In your file
-        </AppText>
-        <AppText variant="display">{question.dateText}</AppText>
-        <AppText variant="caption" color="textSecondary">
-          Your answer applies to every date in it.
-        </AppText>
-      </Card>
+      <BannerPoster sceneId="rooftops" word={question.dateText} caption="A date from your file" />
       <Section title="Which day is this?" titleVariant="titleSmall">
         <View role="radiogroup" aria-label="Which day is this?" style={styles.options}>
           {question.options.map(({ order, date }) => (
@@ -77,6 +68,5 @@ export function DateOrderStep({ question, readProgress, onAnswer }: DateOrderSte
 }
 
 const styles = StyleSheet.create({
-  example: { gap: SPACING.xs },
   options: { gap: SPACING.md },
 });

@@ -5,12 +5,12 @@ import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { TitleBar } from '@/components/ui/title-bar';
 import { SPACING } from '@/constants/theme';
-import { PosterTile } from '@/features/poster/poster-tile';
 import { formatCount } from '@/formatting/count-text';
 import { UnreadableDataError } from '@/persistence/storage-errors';
 import { shareExport, type ExportFormat } from '@/stores/export-actions';
 import { useAppState, useRuntime } from '@/stores/runtime-context';
 
+import { BannerPoster } from './banner-poster';
 import { OptionCard } from './option-card';
 import { ProgressButton } from './progress-button';
 
@@ -71,14 +71,12 @@ export function ExportScreen(): ReactNode {
 
   return (
     <Screen header={<TitleBar title="Export" />} footer={footer}>
-      <PosterTile
+      <BannerPoster
         sceneId="orchard"
         word="Yours to keep"
-        wordFontSize={40}
         caption={
           habitCount === 0 ? 'No habits yet' : `${formatCount(habitCount, 'habit')}, from day one`
         }
-        style={styles.poster}
       />
       <View role="radiogroup" aria-label="Format" style={styles.options}>
         <OptionCard
@@ -94,15 +92,16 @@ export function ExportScreen(): ReactNode {
           onPress={() => selectFormat('csv')}
         />
       </View>
-      <Notice
-        icon="shield"
-        message="The file isn’t encrypted, so keep it somewhere private. Your purchase and health readings are never in it."
-      />
+      {outcome === null && (
+        <Notice
+          icon="shield"
+          message="The file isn’t encrypted, so keep it somewhere private. Your purchase and health readings are never in it."
+        />
+      )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  poster: { flexGrow: 1, minHeight: 150 },
   options: { gap: SPACING.md },
 });

@@ -114,7 +114,7 @@ export function describeFailure(failure: ImportFailure): FailureMessage {
     case 'invalidDate':
       return describeRow(
         failure,
-        `${quoteCell(failure.value)} isn’t a date. Write it like 2026-01-31.`,
+        `${quoteCell(failure.value)} isn’t a date. Write it like 31 Jan 2026.`,
       );
     case 'mixedDateOrder':
       return describeRow(
@@ -137,7 +137,7 @@ export function describeFailure(failure: ImportFailure): FailureMessage {
 }
 
 function describeRow({ rowNumber, entryName }: RowLocation, cause: string): FailureMessage {
-  const message = entryName === null ? cause : `${cause} The row is in ${entryName}.`;
+  const message = entryName === null ? cause : `${entryName}\n${cause}`;
   return { title: `Check row ${rowNumber}`, message };
 }
 

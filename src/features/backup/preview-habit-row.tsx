@@ -2,7 +2,6 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import * as v from 'valibot';
 
-import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { FieldError } from '@/components/ui/field-error';
 import { Icon } from '@/components/ui/icon';
@@ -18,10 +17,10 @@ import { formatCount } from '@/formatting/count-text';
 import { formatWeekdays } from '@/formatting/date-text';
 import { useCalendarPreferences } from '@/hooks/use-calendar-preferences';
 
-const STATUS_BADGES: Record<HabitPreview['status'], ReactNode> = {
-  new: null,
-  archived: <Badge label="Archived" tone="muted" />,
-  existing: <Badge label="Merge" tone="accent" />,
+const STATUS_TEXTS: Record<HabitPreview['status'], string> = {
+  new: 'New on this phone',
+  archived: 'Archived',
+  existing: 'Adds to the habit you have',
 };
 
 interface PreviewHabitRowProps {
@@ -29,30 +28,25 @@ interface PreviewHabitRowProps {
   /** Null when the habit's weekdays cannot be chosen. */
   weekdays: WeekdayMask | null;
   onChangeWeekdays: (weekdays: WeekdayMask) => void;
-  isDisabled: boolean;
+  isReadOnly: boolean;
 }
 
 export function PreviewHabitRow({
   habit,
   weekdays,
   onChangeWeekdays,
-  isDisabled,
+  isReadOnly,
 }: PreviewHabitRowProps): ReactNode {
   const { firstWeekdayIndex } = useCalendarPreferences();
   const [isEditing, setIsEditing] = useState(false);
-  const completionText = formatCount(habit.completionCount, 'completion');
-  const thumbnail = <SceneImage sceneId={habit.sceneId} style={styles.thumbnail} />;
-
-  if (weekdays === null) {
-    return (
-      <ListRow
-        label={habit.title}
-        description={completionText}
-        leading={thumbnail}
-        trailing={STATUS_BADGES[habit.status]}
-      />
-    );
-  }
+  const detail =
+    weekdays === null ? STATUS_TEXTS[habit.status] : formatWeekdays(weekdays, firstWeekdayIndex);
+  const rowContent = {
+    label: habit.title,
+    description: `${formatCount(habit.completionCount, 'completion')}\n${detail}`,
+    leading: <SceneImage sceneId={habit.sceneId} style={styles.thumbnail} />,
+  };
+  if (weekdays === null || isReadOnly) return <ListRow {...rowContent} />;
 
   function saveWeekdays(nextWeekdays: WeekdayMask): void {
     onChangeWeekdays(nextWeekdays);
@@ -62,12 +56,9 @@ export function PreviewHabitRow({
   return (
     <>
       <ListRow
-        label={habit.title}
+        {...rowContent}
         accessibilityLabel={`Change days for ${habit.title}`}
-        description={`${completionText}\n${formatWeekdays(weekdays, firstWeekdayIndex)}`}
-        leading={thumbnail}
         trailing={<Icon name="pencil" size={20} color="textSecondary" />}
-        isDisabled={isDisabled}
         onPress={() => setIsEditing(true)}
       />
       <Sheet

@@ -12,6 +12,7 @@ import { TitleBar } from '@/components/ui/title-bar';
 import type { WeekdayChoices } from '@/domain/backup/history-catalog';
 import type { ImportContent } from '@/domain/backup/import-content';
 import type { ImportPreview } from '@/domain/backup/import-preview';
+import { UnreadableDataError } from '@/persistence/storage-errors';
 import { applyImport, type ImportResult } from '@/stores/import-actions';
 import { useRuntime } from '@/stores/runtime-context';
 
@@ -19,6 +20,11 @@ import { OMISSION_MESSAGES } from './import-messages';
 import { PreviewHabitRow } from './preview-habit-row';
 import { PreviewSummary } from './preview-summary';
 import { ProgressButton } from './progress-button';
+
+const READ_ERROR_MESSAGE =
+  'The import stopped, because part of this phone’s history couldn’t be read. Restart Sundeck and import again.';
+const WRITE_ERROR_MESSAGE =
+  'The import stopped partway. Free up some space and import again. Nothing is added twice.';
 
 interface PreviewStepProps {
   fileName: string;
@@ -38,33 +44,30 @@ export function PreviewStep({
   const runtime = useRuntime();
   const [weekdayChoices, setWeekdayChoices] = useState<WeekdayChoices>({});
   const [progress, setProgress] = useState<number | null>(null);
-  const [hasFailed, setHasFailed] = useState(false);
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const { habits, omissions } = preview;
   const isImporting = progress !== null;
 
   async function importContent(): Promise<void> {
-    setHasFailed(false);
+    setErrorMessage(null);
     setProgress(0);
     try {
       onImported(await applyImport(runtime, content, weekdayChoices, setProgress));
       playHaptic('success');
     } catch (error) {
       runtime.services.logger.logError(`Import from source "${content.source}" failed`, error);
-      setHasFailed(true);
+      setErrorMessage(
+        error instanceof UnreadableDataError ? READ_ERROR_MESSAGE : WRITE_ERROR_MESSAGE,
+      );
       setProgress(null);
     }
   }
 
   const footer = (
     <>
-      {hasFailed && (
-        <Notice
-          tone="error"
-          message="The import stopped partway. Check that this phone has free space, then try again. Nothing is added twice."
-        />
-      )}
+      {errorMessage !== null && <Notice tone="error" message={errorMessage} />}
       <ProgressButton
-        label={hasFailed ? 'Try again' : 'Import'}
+        label={errorMessage === null ? 'Import' : 'Import again'}
         busyLabel="Importing"
         icon="download"
         progress={progress}
@@ -87,7 +90,7 @@ export function PreviewStep({
                 onChangeWeekdays={(weekdays) =>
                   setWeekdayChoices({ ...weekdayChoices, [habit.id]: weekdays })
                 }
-                isDisabled={isImporting}
+                isReadOnly={isImporting}
               />
             ))}
           </ListGroup>
@@ -96,9 +99,9 @@ export function PreviewStep({
               The days are suggested from your history. Tap a habit to change them.
             </AppText>
           )}
-          {habits.some((habit) => habit.status === 'existing') && (
+          {preview.source === 'backup' && (
             <AppText variant="caption" color="textSecondary">
-              A habit marked Merge is already here. It keeps its days and gains the file’s.
+              Your name, voice, people and goals come too. Newer edits on this phone stay.
             </AppText>
           )}
         </Section>

@@ -6,7 +6,7 @@ import { Card } from '@/components/ui/card';
 import { SPACING } from '@/constants/theme';
 import type { ImportPreview } from '@/domain/backup/import-preview';
 import { formatCount } from '@/formatting/count-text';
-import { formatFullDate } from '@/formatting/date-text';
+import { formatShortMonth } from '@/formatting/date-text';
 import { useAnnouncement } from '@/hooks/use-announcement';
 
 import { SOURCE_NAMES } from './import-messages';
@@ -32,7 +32,8 @@ export function PreviewSummary({ fileName, preview }: PreviewSummaryProps): Reac
       <View>
         <AppText variant="display">{habitText}</AppText>
         <AppText variant="labelLarge">
-          {firstDate ? `${completionText} since ${formatFullDate(firstDate)}` : completionText}
+          {completionText}
+          {firstDate && ` since ${formatShortMonth(firstDate)} ${firstDate.slice(0, 4)}`}
         </AppText>
       </View>
       <AppText variant="caption" color="textSecondary" numberOfLines={1} ellipsizeMode="middle">

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
@@ -7,8 +6,8 @@ import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
 import { TitleBar } from '@/components/ui/title-bar';
-import { PosterTile } from '@/features/poster/poster-tile';
 
+import { BannerPoster } from './banner-poster';
 import { SOURCE_NAMES } from './import-messages';
 import { ProgressButton } from './progress-button';
 
@@ -30,13 +29,7 @@ export function StartStep({ readProgress, onChooseFile }: StartStepProps): React
 
   return (
     <Screen header={<TitleBar title="Import" />} footer={footer}>
-      <PosterTile
-        sceneId="balloons"
-        word="Move in"
-        wordFontSize={40}
-        caption="Your streaks come with you"
-        style={styles.poster}
-      />
+      <BannerPoster sceneId="balloons" word="Move in" caption="Your streaks come with you" />
       <Section title="Sundeck opens files from">
         <ListGroup>
           <ListRow icon="deck" label="Sundeck" description="A full backup or a spreadsheet" />
@@ -55,7 +48,3 @@ export function StartStep({ readProgress, onChooseFile }: StartStepProps): React
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  poster: { flexGrow: 1, minHeight: 150 },
-});

@@ -31,23 +31,32 @@ export function SuccessStep({ preview, result }: SuccessStepProps): ReactNode {
   const { title, message } = describeResult(result);
   useAnnouncement(`${title}. ${message}`);
 
-  function renderNextButton(): ReactNode {
+  function returnToOnboarding(): void {
+    // `dismissTo` pops one stack only, and onboarding has its own beneath this screen.
+    if (router.canDismiss()) router.dismiss();
+    router.dismissTo('/onboarding');
+  }
+
+  function renderButtons(): ReactNode {
     if (!isOnboarded) {
-      return <Button label="Continue" onPress={() => router.dismissTo('/onboarding')} />;
+      return <Button label="Add your name" onPress={returnToOnboarding} />;
     }
     if (mustChooseFour) {
       return (
-        <Button
-          label="Choose four"
-          onPress={() => router.dismissTo('/choose-four', { withAnchor: true })}
-        />
+        <>
+          <Button
+            label="Choose four"
+            onPress={() => router.dismissTo('/choose-four', { withAnchor: true })}
+          />
+          <Button label="Decide later" variant="text" onPress={() => router.dismissTo('/')} />
+        </>
       );
     }
     return <Button label="Open today’s deck" onPress={() => router.dismissTo('/')} />;
   }
 
   return (
-    <Screen footer={renderNextButton()}>
+    <Screen footer={renderButtons()}>
       <EmptyState
         illustration={
           <PosterFan sceneIds={chooseScenes(preview)} word="All here" height={fanHeight} />

@@ -6,7 +6,7 @@ import type { ImportContent } from '@/domain/backup/import-content';
 import { ImportError } from '@/domain/backup/import-error';
 import { buildImportPreview, type ImportPreview } from '@/domain/backup/import-preview';
 import type { PickedFile } from '@/services/files';
-import { pickImportFile, readImportFile, type ImportResult } from '@/stores/import-actions';
+import { readImportFile, type ImportResult } from '@/stores/import-actions';
 import { useRuntime } from '@/stores/runtime-context';
 
 import type { ImportFailure } from './import-messages';
@@ -63,7 +63,7 @@ export function useImportFlow(): ImportFlow {
     if (isPickerOpenRef.current) return;
 
     isPickerOpenRef.current = true;
-    const file = await pickImportFile(runtime).catch(showFailure);
+    const file = await runtime.services.files.pickFile().catch(showFailure);
     isPickerOpenRef.current = false;
     if (file) await readFile(file, null);
   }
