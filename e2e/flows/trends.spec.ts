@@ -15,7 +15,7 @@ test('shows the value of a tapped bar', async ({ page }) => {
   // Chromium logs an error when the chart library calls preventDefault on a touch event.
   await page.mouse.click(firstLabel!.x + firstLabel!.width / 2, firstLabel!.y - 20);
 
-  await expect(page.getByText('Thursday 10 Dec')).toBeVisible();
+  await expect(page.getByText('Thu 10 Dec')).toBeVisible();
   await expect(page.getByText('1 of 2 cards done')).toBeVisible();
 });
 

@@ -1,4 +1,4 @@
-import { screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 import { AccessibilityInfo, PixelRatio, Platform } from 'react-native';
 import { captureRef, releaseCapture } from 'react-native-view-shot';
 
@@ -112,6 +112,15 @@ describe('share preview', () => {
     await pressControl('radio', '7 days, Read');
 
     expect(screen.getByLabelText('Poster: 7 days, Read, 14 December 2026')).toBeOnTheScreen();
+  });
+
+  test('puts no person or reason on the poster', async () => {
+    await openSharePreview();
+    const preview = screen.getByLabelText(/^Poster:/);
+
+    fireEvent(preview, 'layout', { nativeEvent: { layout: { width: 320, height: 400 } } });
+
+    expect(preview).toHaveTextContent(['Sundeck', '30 days', 'Read · 6 January 2027'].join(''));
   });
 
   test('captures 1080 x 1350 pixels', async () => {

@@ -27,7 +27,11 @@ export function ActivePlan({ plan, requests }: ActivePlanProps): ReactNode {
   const periodEndDate = useAppState(selectPeriodEndDate);
 
   return (
-    <ProLayout requests={requests} notice={requests.notice}>
+    <ProLayout
+      requests={requests}
+      notice={requests.notice}
+      heroSize={isSubscriptionPlan(plan) ? 'regular' : 'large'}
+    >
       <Card variant="highlight" style={styles.card}>
         <AppText variant="overline" color="textSecondary">
           Pro is on

@@ -1,6 +1,6 @@
 import { useRouter } from 'expo-router';
-import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View, type ScrollView } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { IconButton } from '@/components/ui/icon-button';
@@ -11,28 +11,45 @@ import { HEIGHTS, SCREEN_PADDING, SPACING } from '@/constants/theme';
 import { PosterScrim } from '@/features/poster/poster-scrim';
 import { SceneImage } from '@/features/poster/scene-image';
 import { useCloseScreen } from '@/hooks/use-close-screen';
+import { useReduceMotion } from '@/hooks/use-reduce-motion';
 
 import type { BillingNotice } from './billing-notices';
 import { FeatureGrid } from './feature-grid';
 import type { BillingRequests } from './use-billing-requests';
 
-const HERO_HEIGHT_FRACTION = 0.34;
+const HERO_HEIGHT_FRACTIONS = { regular: 0.35, large: 0.53 };
 
 interface ProLayoutProps {
   requests: BillingRequests;
-  /** Pinned to the bottom, so that it is visible at any scroll position. */
+  /** Replaces the feature list, so that the plans and their terms stay where they are. */
   notice: BillingNotice | null;
+  heroSize?: keyof typeof HERO_HEIGHT_FRACTIONS;
   children: ReactNode;
 }
 
 /** What every state of the Pro screen has: the artwork, the feature list and the legal links. */
-export function ProLayout({ requests, notice, children }: ProLayoutProps): ReactNode {
+export function ProLayout({
+  requests,
+  notice,
+  heroSize = 'regular',
+  children,
+}: ProLayoutProps): ReactNode {
   const router = useRouter();
   const { runningRequest, startRestore } = requests;
+  const isMotionReduced = useReduceMotion();
+  const scrollRef = useRef<ScrollView>(null);
+  const noticeMessage = notice?.message;
+
+  useEffect(() => {
+    if (noticeMessage) scrollRef.current?.scrollTo({ y: 0, animated: !isMotionReduced });
+  }, [noticeMessage, isMotionReduced]);
 
   return (
-    <Screen hero={<ProHero />} footer={notice && <Notice {...notice} />}>
-      <FeatureGrid />
+    <Screen
+      hero={<ProHero heightFraction={HERO_HEIGHT_FRACTIONS[heroSize]} />}
+      scrollRef={scrollRef}
+    >
+      {notice ? <Notice {...notice} /> : <FeatureGrid />}
       {children}
       <View style={styles.links}>
         <FooterLink
@@ -47,10 +64,10 @@ export function ProLayout({ requests, notice, children }: ProLayoutProps): React
   );
 }
 
-function ProHero(): ReactNode {
+function ProHero({ heightFraction }: { heightFraction: number }): ReactNode {
   const closeScreen = useCloseScreen();
   const insets = useContentInsets();
-  const minHeight = Math.round(useWindowDimensions().height * HERO_HEIGHT_FRACTION);
+  const minHeight = Math.round(useWindowDimensions().height * heightFraction);
   const sidePadding = {
     paddingLeft: insets.left + SCREEN_PADDING,
     paddingRight: insets.right + SCREEN_PADDING,
@@ -98,5 +115,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     marginTop: -SPACING.md,
   },
-  link: { minHeight: HEIGHTS.target, justifyContent: 'center', paddingHorizontal: 10 },
+  link: { minHeight: HEIGHTS.target, justifyContent: 'center', paddingHorizontal: SPACING.sm },
 });

@@ -22,7 +22,7 @@ import { IMAGE_WIDTH_PIXELS, usePosterSharing } from './use-poster-sharing';
 /** The share preview. An absent or unknown `milestoneId` selects the newest milestone. */
 export function MilestoneScreen({ milestoneId }: { milestoneId?: string }): ReactNode {
   const isPro = useAppState(selectIsPro);
-  const milestones = useAppState(selectMilestones);
+  const milestones = moveToFront(useAppState(selectMilestones), milestoneId);
   const [selectedId, setSelectedId] = useState(milestoneId);
   const posterRef = useRef<View>(null);
   const { status, sharePoster } = usePosterSharing(posterRef);
@@ -79,6 +79,14 @@ export function MilestoneScreen({ milestoneId }: { milestoneId?: string }): Reac
       </Screen>
     </View>
   );
+}
+
+/** Keeps the requested milestone visible in the picker, however old it is. */
+function moveToFront(milestones: Milestone[], milestoneId: string | undefined): Milestone[] {
+  return [
+    ...milestones.filter((milestone) => getMilestoneId(milestone) === milestoneId),
+    ...milestones.filter((milestone) => getMilestoneId(milestone) !== milestoneId),
+  ];
 }
 
 /** The poster at the largest size that fits the free space. */

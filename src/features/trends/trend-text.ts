@@ -1,7 +1,6 @@
 import { getCompletionPercent, type Completion, type Trend, type TrendBar } from '@/domain/trends';
 import { formatCount } from '@/formatting/count-text';
 import {
-  formatDate,
   formatMonth,
   formatShortDate,
   formatShortMonth,
