@@ -1,5 +1,4 @@
 const { readdirSync } = require('node:fs');
-const path = require('node:path');
 
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
@@ -63,8 +62,7 @@ module.exports = defineConfig([
   expoConfig,
   {
     settings: {
-      // dev/ has a package.json of its own, but uses the packages of the root.
-      'import/external-module-folders': ['node_modules', path.resolve('node_modules')],
+      'import/internal-regex': '^@/',
       'import/resolver': { typescript: { project: './tsconfig.json' } },
     },
     rules: {
@@ -74,7 +72,6 @@ module.exports = defineConfig([
         'error',
         {
           groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
-          pathGroups: [{ pattern: '@/**', group: 'internal' }],
           'newlines-between': 'always',
           alphabetize: { order: 'asc' },
         },
