@@ -94,5 +94,5 @@ const styles = StyleSheet.create({
     borderRadius: RADII.control,
   },
   compact: { minHeight: HEIGHTS.target, gap: SPACING.xs, borderRadius: RADII.full },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 });

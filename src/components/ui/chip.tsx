@@ -63,5 +63,5 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: RADII.control,
   },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 });
