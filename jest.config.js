@@ -5,13 +5,13 @@ const moduleNameMapper = {
 
 const roots = ['<rootDir>/src', '<rootDir>/test'];
 
-/** `*.test.tsx` renders components, and `*.native.test.ts` imports native libraries. */
+/** `*.test.tsx` renders components, and `*.{native,ios,android}.test.ts` tests an adapter. */
 function createPlatformProject(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots,
-    testMatch: ['**/*.test.tsx', '**/*.native.test.ts'],
+    testMatch: ['**/*.test.tsx', `**/*.{native,${platform}}.test.ts`],
     moduleNameMapper,
     setupFilesAfterEnv: ['<rootDir>/test/support/native-setup.ts'],
   };
@@ -26,7 +26,7 @@ module.exports = {
       displayName: 'node',
       testEnvironment: 'node',
       roots,
-      testMatch: ['**/*.test.ts', '!**/*.native.test.ts'],
+      testMatch: ['**/*.test.ts', '!**/*.{native,ios,android}.test.ts'],
       moduleNameMapper,
       transformIgnorePatterns: ['/node_modules/(?!expo/virtual/)'],
     },
