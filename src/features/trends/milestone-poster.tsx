@@ -49,7 +49,7 @@ export function MilestonePoster({ milestone, width, ref }: MilestonePosterProps)
   };
 
   function getFontStyle(fontSize: number): { fontSize: number; lineHeight: number } {
-    return { fontSize: fontSize * scale, lineHeight: 1.3 * fontSize * scale };
+    return { fontSize: fontSize * scale, lineHeight: Math.round(1.3 * fontSize * scale) };
   }
 
   return (
@@ -82,7 +82,7 @@ export function MilestonePoster({ milestone, width, ref }: MilestonePosterProps)
       </View>
       <PosterScrim
         sceneId={habit.sceneId}
-        fadeHeight={48 * scale}
+        fadeHeight={Math.round(48 * scale)}
         style={{ paddingHorizontal: 24 * scale, paddingBottom: 24 * scale }}
       >
         <AppText
