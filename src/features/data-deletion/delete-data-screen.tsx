@@ -45,18 +45,20 @@ export function DeleteDataScreen(): ReactNode {
 
   return (
     <Screen header={<TitleBar title="Delete all data" />} footer={footer}>
-      <PosterTile
-        sceneId="lake"
-        word="Start over"
-        caption="Sundeck goes back to how you first found it."
-        style={styles.poster}
-      />
+      {!failure && (
+        <PosterTile
+          sceneId="lake"
+          word="Start over"
+          caption="Back to an empty deck."
+          style={styles.poster}
+        />
+      )}
       <DeletionSummary />
       {isPro && (
         <Notice
           icon="creditCard"
           title="Pro stays yours"
-          message="It comes back from the store by itself. A subscription keeps billing until you cancel it there."
+          message="It comes back by itself. A subscription keeps billing until you cancel it."
         />
       )}
       <DeletionSheet

@@ -22,7 +22,7 @@ export function DeletionSummary(): ReactNode {
             label={formatCount(summaries.length, 'habit')}
             description={
               longestStreak > 1
-                ? `With all history and your ${longestStreak}-day streak`
+                ? `With your ${longestStreak}-day streak and all history`
                 : 'With all history'
             }
           />

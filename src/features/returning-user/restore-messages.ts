@@ -4,7 +4,6 @@ import type { BillingResult } from '@/stores/entitlement-actions';
 import type { CloudRestoreResult } from '@/stores/sync/restore-from-cloud';
 
 export interface RestoreMessage {
-  tone: 'info' | 'error';
   title: string;
   message: string;
 }
@@ -13,14 +12,12 @@ export function getPurchaseMessage(result: BillingResult): RestoreMessage | null
   if (result === 'active' || result === 'cancelled') return null;
   if (result === 'inactive') {
     return {
-      tone: 'info',
       title: 'No purchase found',
       message:
         'Cloud sync needs Pro, and this store account doesn’t have it. Importing a backup is free.',
     };
   }
   return {
-    tone: 'error',
     title: 'Couldn’t restore purchases',
     message: 'The store didn’t answer. Check your connection and try again.',
   };
@@ -33,13 +30,11 @@ export function getCloudMessage(
   if (result === 'restored' || result === 'cancelled') return null;
   if (result === 'empty') {
     return {
-      tone: 'info',
       title: `Nothing in ${cloudName} yet`,
       message: 'On your other device, turn on Cloud sync in Sundeck’s Settings. Then try again.',
     };
   }
   return {
-    tone: 'error',
     title: 'Couldn’t get your habits',
     message: formatSyncProblem(result, cloudName),
   };

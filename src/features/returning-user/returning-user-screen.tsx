@@ -2,12 +2,11 @@ import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/button';
+import { ConfirmationSheet } from '@/components/ui/confirmation-sheet';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
-import { Notice } from '@/components/ui/notice';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Screen } from '@/components/ui/screen';
-import { useAnnouncement } from '@/hooks/use-announcement';
 import { useAppState, useRuntime } from '@/stores/runtime-context';
 import { selectIsPro } from '@/stores/selectors';
 
@@ -20,12 +19,15 @@ export function ReturningUserScreen(): ReactNode {
   const { cloudName } = useRuntime().services.sync;
   const isPro = useAppState(selectIsPro);
   const progress = useAppState((state) => state.syncStatus.progress);
-  const { activeStep, message, runStep } = useRestoreSteps();
-  useAnnouncement(message?.tone === 'info' ? message.title : null);
+  const { activeStep, message, isMessageVisible, dismissMessage, runStep } = useRestoreSteps();
+
+  function openImport(): void {
+    dismissMessage();
+    router.navigate('/import');
+  }
 
   const footer = (
     <>
-      {message && <Notice {...message} />}
       {progress !== null && <ProgressBar label="Restore progress" fraction={progress} />}
       <Button
         icon="cloud"
@@ -44,13 +46,13 @@ export function ReturningUserScreen(): ReactNode {
           <ListRow
             icon="check"
             label="Sundeck Pro is active"
-            description="Your purchase is on this device"
+            description="Cloud sync is unlocked"
           />
         ) : (
           <ListRow
             icon="refresh"
             label="Restore purchases"
-            description="Brings back Pro and cloud sync"
+            description="Brings back Pro and sync"
             trailing={null}
             isBusy={activeStep === 'purchases'}
             isDisabled={activeStep === 'cloud'}
@@ -60,11 +62,21 @@ export function ReturningUserScreen(): ReactNode {
         <ListRow
           icon="download"
           label="Import a backup"
-          description="Free, from a file that you exported"
+          description="Free, from a saved file"
           isDisabled={activeStep !== null}
-          onPress={() => router.navigate('/import')}
+          onPress={openImport}
         />
       </ListGroup>
+      {message && (
+        <ConfirmationSheet
+          {...message}
+          isVisible={isMessageVisible}
+          confirmLabel="Import a backup instead"
+          cancelLabel="Close"
+          onConfirm={openImport}
+          onCancel={dismissMessage}
+        />
+      )}
     </Screen>
   );
 }

@@ -12,8 +12,10 @@ type RestoreStep = 'purchases' | 'cloud';
 
 interface RestoreSteps {
   activeStep: RestoreStep | null;
-  /** Why the latest step did not succeed. */
+  /** Why the latest step did not succeed. It outlasts its dismissal, for the exit animation. */
   message: RestoreMessage | null;
+  isMessageVisible: boolean;
+  dismissMessage: () => void;
   runStep: (step: RestoreStep) => Promise<void>;
 }
 
@@ -21,15 +23,23 @@ export function useRestoreSteps(): RestoreSteps {
   const runtime = useRuntime();
   const [activeStep, setActiveStep] = useState<RestoreStep | null>(null);
   const [message, setMessage] = useState<RestoreMessage | null>(null);
+  const [isMessageVisible, setIsMessageVisible] = useState(false);
 
   async function runStep(step: RestoreStep): Promise<void> {
     setMessage(null);
     setActiveStep(step);
     setMessage(await (step === 'cloud' ? runCloudStep(runtime) : runPurchasesStep(runtime)));
+    setIsMessageVisible(true);
     setActiveStep(null);
   }
 
-  return { activeStep, message, runStep };
+  return {
+    activeStep,
+    message,
+    isMessageVisible,
+    dismissMessage: () => setIsMessageVisible(false),
+    runStep,
+  };
 }
 
 async function runPurchasesStep(runtime: Runtime): Promise<RestoreMessage | null> {

@@ -6,13 +6,14 @@ import { IconButton } from '@/components/ui/icon-button';
 import { HERO_OVERLAP, useContentInsets } from '@/components/ui/screen';
 import { SCREEN_PADDING, SPACING } from '@/constants/theme';
 import { PosterScrim } from '@/features/poster/poster-scrim';
+import { PosterWord } from '@/features/poster/poster-word';
 import { SceneImage } from '@/features/poster/scene-image';
 import { useCloseScreen } from '@/hooks/use-close-screen';
 
 const SCENE_ID = 'cabin';
 
 /** The height that the rows and the footer need below the hero. */
-const CONTENT_HEIGHT = 290;
+const CONTENT_HEIGHT = 230;
 
 export function WelcomeBackHero(): ReactNode {
   const closeScreen = useCloseScreen();
@@ -30,9 +31,9 @@ export function WelcomeBackHero(): ReactNode {
         <IconButton icon="chevronLeft" label="Back" variant="poster" onPress={closeScreen} />
       </View>
       <PosterScrim sceneId={SCENE_ID} style={[styles.text, sidePadding]}>
-        <AppText role="heading" variant="display" color="posterText">
-          Welcome back
-        </AppText>
+        <View accessible role="heading">
+          <PosterWord word="Welcome back" fontSize={44} />
+        </View>
         <AppText variant="posterLine" color="posterText">
           Pick up where you left off.
         </AppText>
