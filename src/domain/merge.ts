@@ -1,4 +1,4 @@
-import { getDeletedIds, removeDeletedRecords, type Catalog } from './catalog';
+import { removeDeletedRecords, type Catalog } from './catalog';
 import type { Timestamp } from './dates';
 import { removeHabitCards, type MonthHistory } from './month-history';
 

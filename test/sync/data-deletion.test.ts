@@ -1,14 +1,13 @@
 import { EMPTY_CATALOG } from '@/domain/catalog';
 import { STORAGE_KEYS } from '@/persistence/storage-schema';
-import { buildBackupText, shareExport } from '@/stores/export-actions';
 import { deleteAllData } from '@/stores/data-deletion';
+import { buildBackupText, shareExport } from '@/stores/export-actions';
 import { createHabit } from '@/stores/habit-actions';
 import { deleteCloudCopy } from '@/stores/sync/delete-cloud-copy';
 
 import {
   buildHabitInput,
   getCloudText,
-  getHabitTitles,
   importBackup,
   launchSyncedDevices,
   syncDevices,

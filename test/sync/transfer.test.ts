@@ -1,7 +1,7 @@
-import { startCloudSync } from '@/effects/cloud-sync';
-import { startClockUpdates } from '@/effects/clock-updates';
-import { startUndoExpiry } from '@/effects/undo-expiry';
 import { UNDO_WINDOW_MS } from '@/domain/cards';
+import { startClockUpdates } from '@/effects/clock-updates';
+import { startCloudSync } from '@/effects/cloud-sync';
+import { startUndoExpiry } from '@/effects/undo-expiry';
 import { refreshEntitlement } from '@/stores/entitlement-actions';
 import { createHabit } from '@/stores/habit-actions';
 import { runSync } from '@/stores/sync/run-sync';

@@ -1,6 +1,6 @@
-import { buildBackupText } from '@/stores/export-actions';
 import { correctCard, undoCardAction } from '@/stores/deck-actions';
 import { refreshEntitlement } from '@/stores/entitlement-actions';
+import { buildBackupText } from '@/stores/export-actions';
 import { deleteHabit, pauseHabits, updateHabit } from '@/stores/habit-actions';
 import { createProfile } from '@/stores/profile-actions';
 import { runSync } from '@/stores/sync/run-sync';

@@ -31,8 +31,11 @@ export async function pullChanges(run: SyncRun, keys: DocumentKey[]): Promise<vo
 
   // Habits and the profile come last, so that they appear with their whole history.
   throwIfInterrupted(runtime);
-  const merge = runtime.store.getState().sync.lastSyncedAt === null ? joinCatalogs : mergeCatalogs;
-  updateCatalog(runtime, (catalog) => merge(catalog, cloudCatalog), 'cloud');
+  if (runtime.store.getState().sync.lastSyncedAt === null) {
+    updateCatalog(runtime, (catalog) => joinCatalogs(catalog, cloudCatalog), 'device');
+  } else {
+    updateCatalog(runtime, (catalog) => mergeCatalogs(catalog, cloudCatalog), 'cloud');
+  }
   saveMergedVersions(run, validNames);
   run.reportTransferred(catalogKeys.length);
 }

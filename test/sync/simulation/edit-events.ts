@@ -1,8 +1,8 @@
 import { findRecord } from '@/domain/catalog';
 import { addDays, type LocalDate } from '@/domain/dates';
 import { EVERY_DAY } from '@/domain/weekdays';
-import { buildBackupText } from '@/stores/export-actions';
 import { closeDay, correctCard, reopenDay, undoCardAction } from '@/stores/deck-actions';
+import { buildBackupText } from '@/stores/export-actions';
 import {
   archiveHabits,
   createHabit,

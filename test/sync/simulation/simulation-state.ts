@@ -1,7 +1,7 @@
 import type { Timestamp } from '@/domain/dates';
 
 import type { Expectation, EditLog } from './expectations';
-import { createRandom, type Random } from './random';
+import type { Random } from './random';
 import { createFakeCloudAccount, type FakeCloudAccount } from '../../../dev/fakes/fake-sync';
 import type { SeedData } from '../../../dev/scenarios/seed-data';
 import { createMemoryStorage } from '../../fakes/memory-storage';
@@ -47,11 +47,12 @@ export interface Simulation {
   backupTexts: string[];
   syncedExpectations: Expectation[];
   editLog: EditLog;
-  eventNames: string[];
+  /** The names of this run's event types, each repeated by its weight. */
+  eventPool: string[];
+  eventLog: string[];
 }
 
-export async function createSimulation(seed: number): Promise<Simulation> {
-  const random = createRandom(seed);
+export async function createSimulation(random: Random, eventPool: string[]): Promise<Simulation> {
   const account = createFakeCloudAccount();
   const devices: SimulatedDevice[] = [];
   for (const [index, deviceSeed] of DEVICE_SEEDS.entries()) {
@@ -77,7 +78,8 @@ export async function createSimulation(seed: number): Promise<Simulation> {
     backupTexts: [],
     syncedExpectations: [],
     editLog: { tombstones: [], unmarkedCards: [] },
-    eventNames: [],
+    eventPool,
+    eventLog: [],
   };
 }
 
