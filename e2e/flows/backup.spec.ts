@@ -1,17 +1,9 @@
-import { readFile } from 'node:fs/promises';
-
 import type { Page } from '@playwright/test';
 
 import { buildLoopZip } from '../../test/backup/file-builders';
 import { getButton, openApp } from '../support/app';
-import { chooseFile } from '../support/files';
+import { chooseFile, downloadExport } from '../support/files';
 import { expect, test } from '../support/fixtures';
-
-async function downloadExport(page: Page, buttonName: string) {
-  const download = page.waitForEvent('download');
-  await getButton(page, buttonName).tap();
-  return readFile(await (await download).path());
-}
 
 async function importOnNewPhone(page: Page, content: Uint8Array) {
   await page.evaluate(() => localStorage.clear());

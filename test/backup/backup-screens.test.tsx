@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { toWeekdayMask } from '@/domain/weekdays';
 
@@ -132,6 +133,19 @@ describe('Import', () => {
     await pressButton('Choose four');
 
     expect(screen).toHavePathname('/choose-four');
+  });
+
+  test('from Settings ends on Today with no screen left beneath it', async () => {
+    const { services } = await renderApp({ seed: {}, path: '/settings' });
+    services.files.pickResult = buildPickedFile('export', WEEKLY_RUN_ZIP);
+    await pressButton('Import');
+    await pressButton('Choose a file');
+
+    await pressButton('Import');
+    await pressButton('Open today’s deck');
+
+    expect(screen).toHavePathname('/');
+    expect(router.canDismiss()).toBe(false);
   });
 
   test('of a backup replaces onboarding', async () => {

@@ -71,6 +71,12 @@ test('joins by position in an archive that has a parent directory', () => {
   ]);
 });
 
+test('reads checkmarks without a header that a spreadsheet saved with semicolons', () => {
+  const zip = buildZip({ 'Habits.csv': OLD_HABITS_CSV, '001/Checkmarks.csv': '31.12.2026;2' });
+
+  expect(parseDays(zip)).toEqual({ '2026-12-31': 'done' });
+});
+
 test('keeps two habits with the same name apart', () => {
   const { habits } = parseHistory(buildLoopZip({ Name: 'Pills' }, { Name: 'Pills' }));
 

@@ -63,9 +63,10 @@ export function parseCsvTable(
   return createTable(rows, columnKeys);
 }
 
-/** Parses comma-separated `text` that has no header row. Its cells are in the order of `columns`. */
+/** Parses `text` that has no header row. Its cells are in the order of `columns`. */
 export function parseHeaderlessTable(text: string, columns: string[], entryName: string): CsvTable {
-  return createTable(parseRows(text, ',', entryName), columns.map(normalizeKeyword));
+  const delimiter = DELIMITERS.find((candidate) => text.includes(candidate)) ?? ',';
+  return createTable(parseRows(text, delimiter, entryName), columns.map(normalizeKeyword));
 }
 
 /** Accepts a decimal point or a decimal comma. Throws `ImportError` when `text` is no number. */

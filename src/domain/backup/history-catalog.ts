@@ -1,5 +1,5 @@
 import { EMPTY_CATALOG, type Catalog } from '../catalog';
-import { addDays, type LocalDate } from '../dates';
+import { addDays, type LocalDate, type Timestamp } from '../dates';
 import type { EditTime } from '../edit-time';
 import { suggestPoster } from '../habit-suggestions';
 import { getNextSortOrder } from '../habits';
@@ -48,7 +48,7 @@ export function buildPoster({ name }: ImportedHabit): Pick<Habit, 'title' | 'wor
   return { title, ...suggestPoster(title) };
 }
 
-function buildHabit({ habitId, imported }: HabitMatch, sortOrder: number, now: number): Habit {
+function buildHabit({ habitId, imported }: HabitMatch, sortOrder: number, now: Timestamp): Habit {
   return {
     id: habitId,
     ...buildPoster(imported),

@@ -22,17 +22,12 @@ export function FailureStep({ failure, readProgress, onChooseFile }: FailureStep
   useAnnouncement(`${title}. ${message}`);
 
   const footer = (
-    <>
-      <AppText variant="caption" color="textSecondary" isCentered>
-        Nothing on this phone has changed.
-      </AppText>
-      <ProgressButton
-        label="Choose another file"
-        busyLabel="Reading your file"
-        progress={readProgress}
-        onPress={onChooseFile}
-      />
-    </>
+    <ProgressButton
+      label="Choose another file"
+      busyLabel="Reading your file"
+      progress={readProgress}
+      onPress={onChooseFile}
+    />
   );
 
   return (
@@ -42,6 +37,9 @@ export function FailureStep({ failure, readProgress, onChooseFile }: FailureStep
         title={title}
         message={message}
       />
+      <AppText variant="caption" color="textSecondary" isCentered>
+        Nothing on this phone has changed.
+      </AppText>
     </Screen>
   );
 }

@@ -73,7 +73,7 @@ const FILE_MESSAGES = {
     message: 'The export may not have finished. Export it again and choose the new file.',
   },
   unknownFormat: {
-    title: 'Sundeck doesn’t know this file',
+    title: 'This isn’t a habit file',
     message:
       'Choose an export from Sundeck, Loop Habit Tracker or HabitBull, or a CSV with the columns Habit, Date and State.',
   },

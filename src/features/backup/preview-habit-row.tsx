@@ -20,7 +20,7 @@ import { useCalendarPreferences } from '@/hooks/use-calendar-preferences';
 const STATUS_TEXTS: Record<HabitPreview['status'], string> = {
   new: 'New on this phone',
   archived: 'Archived',
-  existing: 'Adds to the habit you have',
+  existing: 'Adds to your habit',
 };
 
 interface PreviewHabitRowProps {

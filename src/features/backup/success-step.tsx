@@ -16,7 +16,7 @@ import type { ImportResult } from '@/stores/import-actions';
 import { useAppState } from '@/stores/runtime-context';
 import { selectIsOnboarded } from '@/stores/selectors';
 
-const FAN_HEIGHT_RATIO = 0.3;
+const FAN_HEIGHT_RATIO = 0.26;
 
 interface SuccessStepProps {
   preview: ImportPreview;
