@@ -3,7 +3,8 @@ import path from 'node:path';
 
 import { defineConfig } from '@playwright/test';
 
-const EXPORT_PORT = 8090;
+/** The address of `npm run serve:preview`. */
+const EXPORT_URL = 'http://127.0.0.1:8090';
 
 /** Set it to the address of `npm run dev` to test that, in place of a fresh export. */
 const previewUrl = process.env.PREVIEW_URL;
@@ -25,7 +26,7 @@ export default defineConfig({
   fullyParallel: true,
   reporter: 'list',
   use: {
-    baseURL: previewUrl || `http://127.0.0.1:${EXPORT_PORT}`,
+    baseURL: previewUrl || EXPORT_URL,
     viewport: { width: 390, height: 844 },
     hasTouch: true,
     isMobile: true,
@@ -41,8 +42,8 @@ export default defineConfig({
   webServer: previewUrl
     ? undefined
     : {
-        command: `npm run export:preview && sirv dev/dist --single --quiet --host 127.0.0.1 --port ${EXPORT_PORT}`,
-        url: `http://127.0.0.1:${EXPORT_PORT}`,
+        command: 'npm run export:preview && npm run serve:preview',
+        url: EXPORT_URL,
         timeout: 600_000,
       },
 });

@@ -2,7 +2,7 @@ import { addDays, getWeekdayIndex, type LocalDate } from '@/domain/dates';
 import { EVERY_DAY, hasWeekday, type WeekdayMask } from '@/domain/weekdays';
 
 /** Returns a generator of numbers in [0, 1) that repeats for the same `seed` (Park–Miller). */
-export function createRandom(seed: number): () => number {
+function createRandom(seed: number): () => number {
   const modulus = 2_147_483_647;
   let state = ((seed * 7_368_787) % (modulus - 1)) + 1;
   return () => {
