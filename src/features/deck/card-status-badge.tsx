@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 
+import { CircularGauge } from '@/components/ui/circular-gauge';
 import type { HabitSummary } from '@/domain/habit-summary';
 import type { RingKind } from '@/domain/records';
 import { PosterBadge } from '@/features/poster/poster-badge';
+import { useTheme } from '@/hooks/use-theme';
 import { selectRingProgress } from '@/stores/health-selectors';
 import { useAppState } from '@/stores/runtime-context';
-
-import { CircularGauge } from './circular-gauge';
 
 /** The progress of a ring card, or how often another card was skipped today. */
 export function CardStatusBadge({ summary }: { summary: HabitSummary }): ReactNode {
@@ -24,9 +24,12 @@ export function CardStatusBadge({ summary }: { summary: HabitSummary }): ReactNo
 }
 
 function RingBadge({ kind }: { kind: RingKind }): ReactNode {
+  const { colors } = useTheme();
   const { status, fraction, label } = useAppState((state) => selectRingProgress(state, kind));
   if (status === 'needsPermission') return <PosterBadge icon="heart" label={label} />;
 
-  const gauge = <CircularGauge fraction={fraction} size={24} strokeWidth={5} color="posterText" />;
+  const gauge = (
+    <CircularGauge fraction={fraction} size={24} strokeWidth={5} color={colors.posterText} />
+  );
   return <PosterBadge leading={gauge} label={label} />;
 }

@@ -2,13 +2,13 @@ import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { Easing, ReduceMotion, useSharedValue, withTiming } from 'react-native-reanimated';
 
+import { CircularGauge } from '@/components/ui/circular-gauge';
 import { Touchable } from '@/components/ui/touchable';
 import { SPACING } from '@/constants/theme';
 import { UNDO_WINDOW_MS } from '@/domain/cards';
+import { useTheme } from '@/hooks/use-theme';
 import { undoCardAction } from '@/stores/deck-actions';
 import { useAppState, useRuntime } from '@/stores/runtime-context';
-
-import { CircularGauge } from './circular-gauge';
 
 interface UndoButtonProps {
   size: number;
@@ -20,6 +20,7 @@ interface UndoButtonProps {
 
 /** Its ring shows the remaining time. That is information, so it also runs with reduce motion. */
 export function UndoButton({ size, children, caption }: UndoButtonProps): ReactNode {
+  const { colors } = useTheme();
   const runtime = useRuntime();
   const undo = useAppState((state) => state.undo);
   const remainingFraction = useSharedValue(0);
@@ -40,7 +41,7 @@ export function UndoButton({ size, children, caption }: UndoButtonProps): ReactN
 
   return (
     <Touchable aria-label="Undo" disabled={!undo} onPress={undoAction} style={styles.button}>
-      <CircularGauge fraction={remainingFraction} size={size} strokeWidth={3} color="accent">
+      <CircularGauge fraction={remainingFraction} size={size} strokeWidth={3} color={colors.accent}>
         {children}
       </CircularGauge>
       {caption}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
-import { Icon } from '@/components/ui/icon';
+import { CheckIndicator } from '@/components/ui/check-indicator';
 import { Touchable } from '@/components/ui/touchable';
 import { RADII, SPACING } from '@/constants/theme';
 import type { Plan, Product } from '@/domain/products';
@@ -33,9 +33,6 @@ export function PlanOption({
   const rowColors = isSelected
     ? { backgroundColor: colors.accentContainer, borderColor: colors.accent }
     : { backgroundColor: colors.surface, borderColor: colors.border };
-  const radioColors = isSelected
-    ? { backgroundColor: colors.primary, borderColor: colors.primary }
-    : { borderColor: colors.placeholder };
   const skeletonStyle = [styles.skeleton, { backgroundColor: colors.textSecondary }];
 
   return (
@@ -49,9 +46,7 @@ export function PlanOption({
       onPress={() => onSelect(plan)}
       style={[styles.row, rowColors]}
     >
-      <View style={[styles.radio, radioColors]}>
-        {isSelected && <Icon name="check" size={14} color="onPrimary" strokeWidth={3} />}
-      </View>
+      <CheckIndicator isChecked={isSelected} />
       <View style={styles.text}>
         <View style={styles.titleRow}>
           <AppText variant="button">{name}</AppText>
@@ -79,14 +74,6 @@ const styles = StyleSheet.create({
     paddingVertical: 11,
     borderWidth: 2,
     borderRadius: RADII.control,
-  },
-  radio: {
-    width: 22,
-    height: 22,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderWidth: 1.5,
-    borderRadius: RADII.full,
   },
   text: { flex: 1 },
   titleRow: {

@@ -5,11 +5,10 @@ import { StyleSheet, useWindowDimensions, View, type ScrollView } from 'react-na
 import { AppText } from '@/components/ui/app-text';
 import { IconButton } from '@/components/ui/icon-button';
 import { Notice } from '@/components/ui/notice';
-import { HERO_OVERLAP, Screen, useContentInsets } from '@/components/ui/screen';
+import { Screen } from '@/components/ui/screen';
 import { Touchable } from '@/components/ui/touchable';
-import { HEIGHTS, SCREEN_PADDING, SPACING } from '@/constants/theme';
-import { PosterScrim } from '@/features/poster/poster-scrim';
-import { SceneImage } from '@/features/poster/scene-image';
+import { HEIGHTS, SPACING } from '@/constants/theme';
+import { PosterHero } from '@/features/poster/poster-hero';
 import { useCloseScreen } from '@/hooks/use-close-screen';
 import { useReduceMotion } from '@/hooks/use-reduce-motion';
 
@@ -66,26 +65,20 @@ export function ProLayout({
 
 function ProHero({ heightFraction }: { heightFraction: number }): ReactNode {
   const closeScreen = useCloseScreen();
-  const insets = useContentInsets();
   const minHeight = Math.round(useWindowDimensions().height * heightFraction);
-  const sidePadding = {
-    paddingLeft: insets.left + SCREEN_PADDING,
-    paddingRight: insets.right + SCREEN_PADDING,
-  };
 
   return (
-    <View style={[styles.hero, { minHeight }]}>
-      <SceneImage sceneId="summit" verticalPosition={0.15} style={StyleSheet.absoluteFill} />
-      <View style={[styles.closeRow, sidePadding, { paddingTop: insets.top }]}>
-        <IconButton icon="close" label="Close" variant="poster" onPress={closeScreen} />
-      </View>
-      {/* The indigo of the dunes keeps the clouds violet. The summit's own colour greys them. */}
-      <PosterScrim sceneId="dunes" style={[styles.title, sidePadding]}>
-        <AppText role="heading" variant="display" color="posterText">
-          Sundeck Pro
-        </AppText>
-      </PosterScrim>
-    </View>
+    <PosterHero
+      sceneId="summit"
+      verticalPosition={0.15}
+      // The indigo of the dunes keeps the clouds violet. The summit's own colour greys them.
+      scrimSceneId="dunes"
+      word="Sundeck Pro"
+      wordFontSize={40}
+      style={[styles.hero, { minHeight }]}
+    >
+      <IconButton icon="close" label="Close" variant="poster" onPress={closeScreen} />
+    </PosterHero>
   );
 }
 
@@ -106,9 +99,7 @@ function FooterLink({ label, onPress, isDisabled = false }: FooterLinkProps): Re
 }
 
 const styles = StyleSheet.create({
-  hero: { justifyContent: 'space-between' },
-  closeRow: { zIndex: 1 },
-  title: { paddingBottom: HERO_OVERLAP + SPACING.md },
+  hero: { gap: SPACING.xl },
   links: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { RADII } from '@/constants/theme';
 import type { SceneId } from '@/domain/scenes';
@@ -8,6 +8,7 @@ import { useTheme } from '@/hooks/use-theme';
 import { PosterTile } from './poster-tile';
 import { SceneImage } from './scene-image';
 
+const WINDOW_HEIGHT_FRACTION = 0.28;
 const CARD_ASPECT_RATIO = 0.69;
 const SIDE_CARD_SCALE = 0.92;
 const SIDE_CARD_ROTATION_DEGREES = 12;
@@ -15,13 +16,16 @@ const SIDE_CARD_ROTATION_DEGREES = 12;
 interface PosterFanProps {
   sceneIds: readonly [left: SceneId, front: SceneId, right: SceneId];
   word: string;
-  height: number;
+  /** Defaults to a fraction of the window's height. */
+  height?: number;
 }
 
 /** Three fanned posters, as the illustration of an empty state. */
-export function PosterFan({ sceneIds, word, height }: PosterFanProps): ReactNode {
+export function PosterFan({ sceneIds, word, height: fixedHeight }: PosterFanProps): ReactNode {
   const { shadows } = useTheme();
   const [leftSceneId, frontSceneId, rightSceneId] = sceneIds;
+  const windowHeight = useWindowDimensions().height;
+  const height = fixedHeight ?? Math.round(windowHeight * WINDOW_HEIGHT_FRACTION);
   const width = Math.round(height * CARD_ASPECT_RATIO);
 
   function renderSideCard(sceneId: SceneId, direction: number): ReactNode {

@@ -15,8 +15,12 @@ import { SceneImage } from './scene-image';
 interface PosterHeroProps {
   sceneId: SceneId;
   word: string;
-  caption: string;
+  caption?: string;
   wordFontSize?: number;
+  /** See `SceneImage`. */
+  verticalPosition?: number;
+  /** The scene whose dark colour shades the top edge and the text. Defaults to `sceneId`. */
+  scrimSceneId?: SceneId;
   style?: StyleProp<ViewStyle>;
   /** Controls, spread along the top edge. */
   children?: ReactNode;
@@ -28,28 +32,36 @@ export function PosterHero({
   word,
   caption,
   wordFontSize = 48,
+  verticalPosition = 0.5,
+  scrimSceneId = sceneId,
   style,
   children,
 }: PosterHeroProps): ReactNode {
   const insets = useContentInsets();
   const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
-  const { baseColor } = SCENE_ARTWORK[sceneId];
+  const { baseColor } = SCENE_ARTWORK[scrimSceneId];
 
   return (
     <View style={[styles.hero, style]}>
-      <SceneImage sceneId={sceneId} verticalPosition={0.5} style={StyleSheet.absoluteFill} />
+      <SceneImage
+        sceneId={sceneId}
+        verticalPosition={verticalPosition}
+        style={StyleSheet.absoluteFill}
+      />
       <LinearGradient
         colors={[`${baseColor}80`, `${baseColor}20`, `${baseColor}00`]}
         style={[sideInsets, { paddingTop: insets.top }]}
       >
         <View style={[styles.column, styles.controls]}>{children}</View>
       </LinearGradient>
-      <PosterScrim sceneId={sceneId} style={[styles.text, sideInsets]}>
+      <PosterScrim sceneId={scrimSceneId} style={[styles.text, sideInsets]}>
         <View accessible role="heading" style={styles.column}>
           <PosterWord word={word} fontSize={wordFontSize} />
-          <AppText variant="labelLarge" color="posterText">
-            {caption}
-          </AppText>
+          {caption !== undefined && (
+            <AppText variant="labelLarge" color="posterText">
+              {caption}
+            </AppText>
+          )}
         </View>
       </PosterScrim>
     </View>

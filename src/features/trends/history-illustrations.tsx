@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { RADII, SPACING } from '@/constants/theme';
 import { PosterFan } from '@/features/poster/poster-fan';
@@ -7,7 +7,6 @@ import { useTheme } from '@/hooks/use-theme';
 
 const BAR_HEIGHTS = [22, 34, 28, 44, 38, 52, 46, 62, 56, 72, 66, 80, 88, 88];
 const EMPHASIZED_BAR_HEIGHT = 60;
-const POSTER_HEIGHT_FRACTION = 0.28;
 
 /** `x` is a filled cell. */
 const CALENDAR_ROWS = ['xx-xxxx', 'xxxxx-x', 'xxxx---'];
@@ -48,8 +47,7 @@ export function CalendarIllustration(): ReactNode {
 }
 
 export function FirstDayIllustration(): ReactNode {
-  const height = Math.round(useWindowDimensions().height * POSTER_HEIGHT_FRACTION);
-  return <PosterFan sceneIds={['orchard', 'balloons', 'aurora']} word="Day one" height={height} />;
+  return <PosterFan sceneIds={['orchard', 'balloons', 'aurora']} word="Day one" />;
 }
 
 const styles = StyleSheet.create({

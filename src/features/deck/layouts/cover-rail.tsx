@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
+import { CircularGauge } from '@/components/ui/circular-gauge';
 import { Icon } from '@/components/ui/icon';
 import { Touchable } from '@/components/ui/touchable';
 import { HEIGHTS, RADII, SPACING } from '@/constants/theme';
@@ -9,7 +10,6 @@ import type { Deck } from '@/domain/deck';
 import { useTheme } from '@/hooks/use-theme';
 
 import { CoverMenu } from './cover-menu';
-import { CircularGauge } from '../circular-gauge';
 import { formatDoneCount } from '../deck-text';
 import { UndoButton } from '../undo-button';
 import { useDeckButtons, type DeckButton } from '../use-deck-buttons';
@@ -69,6 +69,7 @@ export function CoverRail({ controller }: { controller: DeckController }): React
 
 function DoneGauge({ deck, size }: { deck: Deck; size: number }): ReactNode {
   const { completed, dueCount } = deck;
+  const { colors } = useTheme();
 
   return (
     <View accessible role="img" aria-label={formatDoneCount(deck)}>
@@ -76,7 +77,7 @@ function DoneGauge({ deck, size }: { deck: Deck; size: number }): ReactNode {
         fraction={completed.length / dueCount}
         size={size}
         strokeWidth={5}
-        color="success"
+        color={colors.success}
       >
         <AppText variant={dueCount < 10 ? 'button' : 'badge'} allowFontScaling={false}>
           {completed.length}/{dueCount}

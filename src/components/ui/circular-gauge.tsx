@@ -3,9 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedProps, type SharedValue } from 'react-native-reanimated';
 import { Circle, Svg } from 'react-native-svg';
 
-import type { ColorName } from '@/constants/theme';
-import { useTheme } from '@/hooks/use-theme';
-
 const TRACK_OPACITY = 0.28;
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
@@ -15,7 +12,7 @@ interface CircularGaugeProps {
   fraction: number | SharedValue<number>;
   size: number;
   strokeWidth: number;
-  color: ColorName;
+  color: string;
   /** Shown in the centre. */
   children?: ReactNode;
 }
@@ -27,14 +24,24 @@ export function CircularGauge({
   color,
   children,
 }: CircularGaugeProps): ReactNode {
-  const stroke = useTheme().colors[color];
   const radius = (size - strokeWidth) / 2;
   const circumference = 2 * Math.PI * radius;
-  const circle = { cx: size / 2, cy: size / 2, r: radius, fill: 'none', stroke, strokeWidth };
+  const circle = {
+    cx: size / 2,
+    cy: size / 2,
+    r: radius,
+    fill: 'none',
+    stroke: color,
+    strokeWidth,
+  };
 
   const arcProps = useAnimatedProps(() => {
     const currentFraction = typeof fraction === 'number' ? fraction : fraction.get();
-    return { strokeDashoffset: circumference * (1 - currentFraction) };
+    return {
+      strokeDashoffset: circumference * (1 - currentFraction),
+      // An empty arc would still draw its round caps.
+      strokeOpacity: currentFraction > 0 ? 1 : 0,
+    };
   });
 
   return (
@@ -42,7 +49,12 @@ export function CircularGauge({
       <View aria-hidden style={[StyleSheet.absoluteFill, styles.circles]}>
         <Svg width={size} height={size}>
           <Circle {...circle} strokeOpacity={TRACK_OPACITY} />
-          <AnimatedCircle {...circle} strokeDasharray={circumference} animatedProps={arcProps} />
+          <AnimatedCircle
+            {...circle}
+            strokeLinecap="round"
+            strokeDasharray={circumference}
+            animatedProps={arcProps}
+          />
         </Svg>
       </View>
       {children}
