@@ -1,6 +1,5 @@
-import { useState, type ReactNode } from 'react';
-
 import { AppText } from '@/components/ui/app-text';
+import { useState, type ReactNode } from 'react';
 
 import { PanelOptions, PanelSection } from './panel-controls';
 import type { PosturePreset } from '../fakes/fake-hinge';

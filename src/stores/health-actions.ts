@@ -76,8 +76,8 @@ export function setRingGoal(runtime: Runtime, kind: GoalRingKind, goal: number):
  */
 export async function refreshHealth(runtime: Runtime): Promise<boolean> {
   const { health } = runtime.store.getState();
-  // While an update is required, the user can install it at any time.
-  if (!isHealthEnabled(health) && health.availability !== 'updateRequired') return true;
+  // A missing health store is checked again, because the user can install it at any time.
+  if (!isHealthEnabled(health) && health.availability === 'available') return true;
 
   try {
     await refreshAccess(runtime);

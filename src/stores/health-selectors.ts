@@ -17,6 +17,10 @@ export function selectHealth(state: AppState): HealthState {
   return state.health;
 }
 
+export function selectIsHealthAvailable(state: AppState): boolean {
+  return state.health.availability === 'available';
+}
+
 export function selectAreRingCardsOn(state: AppState): boolean {
   return state.health.ringCardsEnabled && selectIsPro(state);
 }

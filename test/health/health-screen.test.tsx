@@ -63,6 +63,14 @@ test('leads to Google Play when Health Connect is missing', async () => {
   expect(services.health.settingsOpenCount).toBe(1);
 });
 
+test('does not offer Pro for ring cards on a device without a health store', async () => {
+  await renderFreeSettings({ availability: 'unavailable' });
+
+  await pressButton('Steps on cards');
+
+  expect(screen.getByRole('switch', { name: 'Activity-ring cards' })).toBeDisabled();
+});
+
 test('removes the denial notice when the user returns with permission', async () => {
   const runtime = await renderRingSettings({ permission: 'denied' });
   expect(screen.getByText(DENIED_TITLE)).toBeOnTheScreen();

@@ -26,7 +26,7 @@ export function HealthPoster(): ReactNode {
   const ringKinds = metrics.filter((metric) => metric !== 'steps');
 
   function getCaption(): string {
-    if (metrics.length === 0) return 'Bring your activity to your cards';
+    if (metrics.length === 0) return 'Your activity, on your cards';
     if (!snapshot) return 'Waiting for today’s activity';
     const time = createZoneConverter(timeZone).getLocalTime(snapshot.fetchedAt);
     return `Updated at ${formatTime(time, uses24HourClock)}`;
@@ -35,6 +35,7 @@ export function HealthPoster(): ReactNode {
   return (
     <PosterTile
       sceneId="coast"
+      verticalPosition={0.32}
       word={steps === null ? 'Keep moving' : formatCount(steps, 'step')}
       wordFontSize={40}
       caption={getCaption()}

@@ -9,7 +9,7 @@ import { TitleBar } from '@/components/ui/title-bar';
 import { GOAL_RING_KINDS } from '@/domain/health/ring-goals';
 import { RING_KINDS } from '@/domain/records';
 import { openHealthSettings } from '@/stores/health-actions';
-import { selectAreRingCardsOn } from '@/stores/health-selectors';
+import { selectAreRingCardsOn, selectIsHealthAvailable } from '@/stores/health-selectors';
 import { useAppState, useRuntime } from '@/stores/runtime-context';
 
 import { AccessNotice } from './access-notice';
@@ -23,7 +23,7 @@ import { StepsSwitch } from './steps-switch';
 export function HealthScreen(): ReactNode {
   const runtime = useRuntime();
   const areRingCardsOn = useAppState(selectAreRingCardsOn);
-  const isAvailable = useAppState((state) => state.health.availability === 'available');
+  const isAvailable = useAppState(selectIsHealthAvailable);
   const { provider } = runtime.services.health;
   const { name, ringExplanation } = PROVIDER_TEXT[provider];
   const hasEditableGoals = provider === 'healthConnect';

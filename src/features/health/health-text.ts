@@ -32,6 +32,6 @@ export const PROVIDER_TEXT: Record<HealthProvider, ProviderText> = {
     },
     permissionPath: 'tap App permissions, then Sundeck',
     ringExplanation:
-      'A ring card finishes itself when you reach its goal. Your fitness app or watch must share its data with Health Connect.',
+      'A ring card finishes itself when you reach its goal. Your fitness app must share to Health Connect.',
   },
 };

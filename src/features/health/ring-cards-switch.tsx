@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { SwitchRow } from '@/components/ui/list-row';
 import { disableRingCards, enableRingCards } from '@/stores/health-actions';
-import { selectAreRingCardsOn } from '@/stores/health-selectors';
+import { selectAreRingCardsOn, selectIsHealthAvailable } from '@/stores/health-selectors';
 import { useAppState, useRuntime } from '@/stores/runtime-context';
 import { selectIsPro } from '@/stores/selectors';
 
@@ -12,6 +12,7 @@ export function RingCardsSwitch(): ReactNode {
   const runtime = useRuntime();
   const isPro = useAppState(selectIsPro);
   const isOn = useAppState(selectAreRingCardsOn);
+  const isAvailable = useAppState(selectIsHealthAvailable);
   const { isConnecting, errorMessage, startConnection } = useHealthConnection(enableRingCards);
 
   return (
@@ -21,6 +22,7 @@ export function RingCardsSwitch(): ReactNode {
       description={errorMessage}
       isLocked={!isPro}
       isBusy={isConnecting}
+      isDisabled={!isOn && !isAvailable}
       isOn={isOn}
       onChange={isOn ? () => disableRingCards(runtime) : startConnection}
     />
