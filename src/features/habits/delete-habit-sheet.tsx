@@ -13,8 +13,8 @@ export function DeleteHabitSheet({ habitTitle, ...sheetProps }: DeleteHabitSheet
   return (
     <ConfirmationSheet
       {...sheetProps}
-      title={`Delete “${habitTitle}”?`}
-      message="Its history, streaks and milestones go with it. This can’t be undone."
+      title="Delete this habit?"
+      message={`This deletes “${habitTitle}” with all its history, streaks and milestones. It can’t be undone.`}
       confirmLabel="Delete"
       isDestructive
     />

@@ -1,8 +1,17 @@
 import type { LocalDate } from '@/domain/dates';
 import { getRecentOutcome, type HabitSummary } from '@/domain/habit-summary';
 import type { DayOutcome } from '@/domain/outcomes';
+import type { Habit } from '@/domain/records';
 import { hasStarted, includesDate } from '@/domain/schedule';
 import { formatShortDate } from '@/formatting/date-text';
+
+/** Sets the direction of a line that starts with the user's text, which may be right-to-left. */
+const LEFT_TO_RIGHT_MARK = '\u200e';
+
+/** "Read 20 pages · Every day". A title that only repeats the word is omitted. */
+export function formatPosterCaption({ title, word }: Habit, scheduleText: string): string {
+  return title === word ? scheduleText : `${LEFT_TO_RIGHT_MARK}${title} · ${scheduleText}`;
+}
 
 /** "Paused" or "Paused until 18 Jan" */
 export function formatPause(resumeDate: LocalDate | null): string {

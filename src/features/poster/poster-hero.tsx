@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
+import { getPhysicalPadding } from '@/components/ui/physical-direction';
 import { HERO_OVERLAP, useContentInsets } from '@/components/ui/screen';
 import { MAX_CONTENT_WIDTH, SCREEN_PADDING, SPACING } from '@/constants/theme';
 import type { SceneId } from '@/domain/scenes';
@@ -38,7 +39,7 @@ export function PosterHero({
   children,
 }: PosterHeroProps): ReactNode {
   const insets = useContentInsets();
-  const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
+  const sideInsets = getPhysicalPadding(insets.left, insets.right);
   const { baseColor } = SCENE_ARTWORK[scrimSceneId];
 
   return (

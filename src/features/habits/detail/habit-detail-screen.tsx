@@ -13,6 +13,7 @@ import { selectHabitSummary, selectIsPro } from '@/stores/selectors';
 
 import { isEditable, isWritable } from '../habit-permissions';
 import { getEditorHref } from '../habit-routes';
+import { formatPosterCaption } from '../habit-text';
 import { MissingHabitScreen } from '../missing-habit-screen';
 import { RecentDays } from './recent-days';
 import { RingProgressCard } from './ring-progress-card';
@@ -64,7 +65,7 @@ function HabitHero({ summary }: { summary: HabitSummary }): ReactNode {
     <PosterHero
       sceneId={habit.sceneId}
       word={habit.word}
-      caption={habit.title === habit.word ? scheduleText : `${habit.title} · ${scheduleText}`}
+      caption={formatPosterCaption(habit, scheduleText)}
     >
       <IconButton icon="chevronLeft" label="Back" variant="poster" onPress={closeScreen} />
       {isEditable(summary) && (

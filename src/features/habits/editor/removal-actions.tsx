@@ -50,7 +50,7 @@ export function RemovalActions({ habit, onRemoved }: RemovalActionsProps): React
       </ListGroup>
       <ConfirmationSheet
         isVisible={visibleSheet === 'archive'}
-        title={`Archive “${habit.title}”?`}
+        title="Archive this habit?"
         message="It leaves your deck and keeps its history. You’ll find it under Archived."
         confirmLabel="Archive"
         onConfirm={confirmArchive}

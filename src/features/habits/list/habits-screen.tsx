@@ -66,7 +66,7 @@ export function HabitsScreen(): ReactNode {
       {!canAddHabit && readOnlyCount === 0 && (
         <Notice
           icon="deck"
-          message="Your free deck is full. Archive a habit to make room, or add as many as you like with Pro."
+          message="Your free deck is full. Archive a habit to make room, or add more with Pro."
         />
       )}
       <ListActions />

@@ -65,5 +65,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   thumbnail: { width: 42, height: 52, marginEnd: SPACING.md, borderRadius: RADII.thumbnail },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
 });
