@@ -7,6 +7,7 @@ export type MonthKey = string;
 /** Milliseconds since the Unix epoch. */
 export type Timestamp = number;
 
+export const MS_PER_MINUTE = 60_000;
 export const MS_PER_DAY = 86_400_000;
 
 const MIN_DATE = '1970-01-01';

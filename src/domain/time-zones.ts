@@ -1,11 +1,11 @@
 import { lruMemoize } from 'reselect';
 
-import { MS_PER_DAY, type LocalDate, type Timestamp } from './dates';
+import { MS_PER_DAY, MS_PER_MINUTE, type LocalDate, type Timestamp } from './dates';
 
 /** A wall-clock time as `HH:mm`. */
 export type LocalTime = string;
 
-/** Converts between instants and the wall clock of one IANA time zone. */
+/** Converts between instants and the wall clock of one time zone. */
 export interface ZoneConverter {
   getLocalDate(timestamp: Timestamp): LocalDate;
   getLocalTime(timestamp: Timestamp): LocalTime;
@@ -28,14 +28,16 @@ const getFormatter = lruMemoize(
 );
 
 export function createZoneConverter(timeZone: string): ZoneConverter {
-  const formatter = getFormatter(timeZone);
+  const fixedOffsetMs = parseFixedOffsetMs(timeZone);
+  const formatter = getFormatter(fixedOffsetMs === null ? timeZone : 'UTC');
 
   function getWallClock(timestamp: Timestamp): { date: LocalDate; time: LocalTime } {
-    const parts = formatter.formatToParts(timestamp);
+    const parts = formatter.formatToParts(timestamp + (fixedOffsetMs ?? 0));
     const { year, month, day, hour, minute } = Object.fromEntries(
       parts.map((part) => [part.type, part.value]),
     );
-    return { date: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
+    // For `h23`, Hermes on Android passes ICU the field `kk`, whose range is 1 to 24.
+    return { date: `${year}-${month}-${day}`, time: `${hour === '24' ? '00' : hour}:${minute}` };
   }
 
   function getOffsetMs(timestamp: Timestamp): number {
@@ -62,4 +64,13 @@ export function createZoneConverter(timeZone: string): ZoneConverter {
 
 function parseAsUtc(date: LocalDate, time: LocalTime): Timestamp {
   return Date.parse(`${date}T${time}:00Z`);
+}
+
+/** Android can report a zone as `GMT+01:00`, which `Intl` rejects. Returns null for any other id. */
+function parseFixedOffsetMs(timeZone: string): number | null {
+  const [, sign, hours, minutes] = /^GMT([+-])(\d\d):(\d\d)$/.exec(timeZone) ?? [];
+  if (!sign) return null;
+
+  const offsetMs = (Number(hours) * 60 + Number(minutes)) * MS_PER_MINUTE;
+  return sign === '+' ? offsetMs : -offsetMs;
 }

@@ -1,10 +1,8 @@
 import * as v from 'valibot';
 
-import { MS_PER_DAY, toDayNumber } from '../dates';
+import { MS_PER_DAY, MS_PER_MINUTE, toDayNumber } from '../dates';
 import type { DayCard } from '../records';
 import { cardCommandSchema, type CardCommand } from './protocol';
-
-const MS_PER_MINUTE = 60_000;
 
 export const cardCommandJsonSchema = v.pipe(v.string(), v.parseJson(), cardCommandSchema);
 
