@@ -39,7 +39,7 @@ export interface Repository {
   /** Null removes the checkpoint. */
   writeCheckpoint(checkpoint: Checkpoint | null): void;
   writeDeviceValue<Name extends keyof DeviceValues>(name: Name, value: DeviceValues[Name]): void;
-  /** Removes `months` and every other value except the schema version. */
+  /** Removes `months` and every other value, and rewrites the schema version. */
   removeAll(months: MonthKey[]): void;
   /** Resolves when every queued write is stored. After a failure, it retries. */
   flush(): Promise<void>;
@@ -120,6 +120,7 @@ export function createRepository(storage: KeyValueStorage, listener: WriteListen
       for (const key of [sync, checkpoint, ...monthKeys, health, entitlement, settings, catalog]) {
         queue.enqueue(key, null);
       }
+      queue.enqueue(STORAGE_KEYS.schemaVersion, SCHEMA_VERSION);
     },
     flush: queue.flush,
   };

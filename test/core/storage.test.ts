@@ -5,7 +5,13 @@ import { deleteLocalData, loadStoredData } from '@/stores/launch-actions';
 import { createRuntime } from '@/stores/runtime';
 import { selectIsProgressKnown } from '@/stores/selectors';
 
-import { completeToday, getStreak, getSummary, launchRuntime } from '../support/test-runtime';
+import {
+  completeToday,
+  getStreak,
+  getSummary,
+  launchRuntime,
+  relaunchRuntime,
+} from '../support/test-runtime';
 
 const SEED = { habits: [{ title: 'Walk', history: 'x'.repeat(400) }] };
 
@@ -96,6 +102,16 @@ test('keeps only the schema version after deleting local data', async () => {
   await runtime.repository.flush();
 
   expect([...runtime.services.storage.items.keys()]).toEqual([STORAGE_KEYS.schemaVersion]);
+});
+
+test('launches after local data with an unreadable schemaVersion was deleted', async () => {
+  const services = await createStoredServices();
+  services.storage.items.set(STORAGE_KEYS.schemaVersion, '{');
+  const runtime = await launchRuntime(null, services);
+
+  await deleteLocalData(runtime);
+
+  expect((await relaunchRuntime(runtime)).store.getState().loadStatus).toBe('ready');
 });
 
 describe('a failed write', () => {
