@@ -1,17 +1,12 @@
 import type { Catalog } from './catalog';
+import type { LocalDate } from './dates';
 import type { EditTime } from './edit-time';
 import { sortHabits } from './habits';
-import type { Habit, PausePeriod } from './records';
+import type { Habit } from './records';
+import { getHabitIdsWithOpenPause, type HabitSchedule } from './schedule';
 import { endPause, startPause } from './schedule-edits';
 
 export const FREE_HABIT_LIMIT = 4;
-
-function getHabitIdsWithOpenPause(catalog: Catalog, cause: PausePeriod['cause']): Set<string> {
-  const openPeriods = catalog.pausePeriods.filter(
-    (period) => period.toDate === null && period.cause === cause,
-  );
-  return new Set(openPeriods.map((period) => period.habitId));
-}
 
 /** Returns the habits that count toward the limit: manual and not archived, paused or not. */
 function listCountedHabits(catalog: Catalog): Habit[] {
@@ -46,6 +41,14 @@ export function applyProGate(catalog: Catalog, isPro: boolean, time: EditTime): 
     result = endPause(result, { habitId, cause: 'proGate' }, time);
   }
   return result === catalog ? catalog : removeEmptyGatePauses(result);
+}
+
+/** Returns `schedule` as it was early on `date`, before the Pro gate closed on that date. */
+export function omitGatePauseStartingOn(schedule: HabitSchedule, date: LocalDate): HabitSchedule {
+  const pauses = schedule.pauses.filter(
+    ({ cause, fromDate }) => cause !== 'proGate' || fromDate !== date,
+  );
+  return { ...schedule, pauses };
 }
 
 /** `proGate` pauses are not synced, so one that covers no date has no merge to win. */

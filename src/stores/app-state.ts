@@ -13,6 +13,7 @@ import type { NotificationPermission } from '@/services/notifications';
 export interface UndoEntry extends CardKey {
   action: CardAction;
   previousCard: DayCard | undefined;
+  previousFrontHabitId: string | null;
   expiresAt: Timestamp;
 }
 

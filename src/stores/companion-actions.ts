@@ -1,6 +1,5 @@
 import * as v from 'valibot';
 
-import { UNDO_WINDOW_MS } from '@/domain/cards';
 import {
   cardCommandJsonSchema,
   isCreatedAfterMidnight,
@@ -31,8 +30,10 @@ export async function applyQueuedCommands(
 
   // A command can wake a suspended app, whose midnight timer has not fired.
   await refreshClock(runtime);
-  const tomorrow = addDays(runtime.store.getState().today, 1);
+  const { loadStatus, today } = runtime.store.getState();
+  if (loadStatus !== 'ready') return [];
 
+  const tomorrow = addDays(today, 1);
   const settledIds: string[] = [];
   const commandsById = new Map<string, CardCommand>();
   for (const queuedCommand of queuedCommands) {
@@ -78,9 +79,6 @@ async function applyCommand(runtime: Runtime, command: CardCommand): Promise<voi
   const createdAt = action === 'done' ? Math.min(command.createdAt, now) : command.createdAt;
   const result = await applyCardAction(runtime, { habitId, date, action, createdAt });
   if (result !== 'applied') return;
-
-  // Undo would otherwise revert a swipe from hours ago, possibly of a card that Today does not show.
-  if (now - createdAt >= UNDO_WINDOW_MS) runtime.store.setState({ undo: null });
 
   const appliedIds = [...runtime.store.getState().settings.appliedCommandIds, id];
   updateSettings(runtime, { appliedCommandIds: appliedIds.slice(-MAX_APPLIED_ID_COUNT) });

@@ -11,16 +11,24 @@ import { findRecord } from '@/domain/catalog';
 import { addDays, getMonthKey, type LocalDate, type Timestamp } from '@/domain/dates';
 import { getNextSkippedAt } from '@/domain/deck';
 import { getNextUpdatedAt } from '@/domain/edit-time';
+import { omitGatePauseStartingOn } from '@/domain/free-limit';
 import { canReadMetric } from '@/domain/health/health-state';
-import { getCard, getDay, setCard, setDay, type CardKey } from '@/domain/month-history';
+import {
+  getCard,
+  getDay,
+  setCard,
+  setDay,
+  type CardKey,
+  type MonthHistory,
+} from '@/domain/month-history';
 import { getDayOutcome } from '@/domain/outcomes';
 import type { DayCard, Habit } from '@/domain/records';
-import { EMPTY_SCHEDULE } from '@/domain/schedule';
+import type { HabitSchedule } from '@/domain/schedule';
 
 import { getLoadedMonth, loadMonth } from './month-loading';
 import { updateMonth } from './record-writes';
 import type { Runtime } from './runtime';
-import { selectIsDayClosed, selectIsPro, selectSchedules } from './selectors';
+import { selectIsDayClosed, selectIsPro, selectSchedule } from './selectors';
 
 export interface CardActionRequest extends CardKey {
   action: CardAction;
@@ -47,14 +55,14 @@ export async function applyCardAction(
   const now = runtime.services.clock.getTimestamp();
   const actedAt = request.createdAt ?? now;
   const history = getLoadedMonth(runtime, month);
-  const habit = findDueHabit(runtime, request);
+  // A launch can close the Pro gate before it applies that day's watch or notification action.
+  const schedule = omitGatePauseStartingOn(selectSchedule(state, habitId), date);
+  const habit = findDueHabit(runtime, request, schedule);
   const previousCard = getCard(history, request);
-  const closedAt = getDay(history, date)?.closedAt ?? null;
-  const isBeforeClose = closedAt === null || (request.createdAt ?? closedAt) < closedAt;
 
   if (!habit) return 'notDue';
   if (previousCard?.state === 'done') return 'alreadyDone';
-  if (!isBeforeClose) return 'dayClosed';
+  if (isAfterClose(request, history)) return 'dayClosed';
   if (action === 'done' && habit.kind !== 'manual') return 'ringNotMet';
 
   const isRingWithoutData = habit.kind !== 'manual' && !canReadMetric(state.health, habit.kind);
@@ -64,8 +72,15 @@ export async function applyCardAction(
       ? completeCard(previousCard ?? PENDING_CARD, actedAt)
       : deferCard(previousCard ?? PENDING_CARD, getNextSkippedAt(history, date, actedAt));
 
-  const undo = { habitId, date, action, previousCard, expiresAt: now + UNDO_WINDOW_MS };
-  runtime.store.setState({ undo, frontHabitId: null });
+  // Undo must not revert a watch swipe from hours ago, possibly of a card that Today does not show.
+  if (now - actedAt < UNDO_WINDOW_MS) {
+    const previousFrontHabitId = state.frontHabitId;
+    const expiresAt = now + UNDO_WINDOW_MS;
+    const undo = { habitId, date, action, previousCard, previousFrontHabitId, expiresAt };
+    runtime.store.setState({ undo, frontHabitId: null });
+  } else {
+    discardUndo(runtime, request);
+  }
   saveCard(runtime, request, card);
   return 'applied';
 }
@@ -76,10 +91,17 @@ export function undoCardAction(runtime: Runtime): void {
   if (!undo) return;
 
   if (runtime.services.clock.getTimestamp() < undo.expiresAt) {
+    runtime.store.setState({ frontHabitId: undo.previousFrontHabitId });
     saveCard(runtime, undo, undo.previousCard);
     if (selectIsDayClosed(runtime.store.getState())) reopenDay(runtime);
   }
   runtime.store.setState({ undo: null });
+}
+
+/** Call before an edit that has no Undo, or undoing the card's earlier action would revert it. */
+export function discardUndo({ store }: Runtime, { habitId, date }: CardKey): void {
+  const { undo } = store.getState();
+  if (undo?.habitId === habitId && undo.date === date) store.setState({ undo: null });
 }
 
 /** Everyone can correct today and yesterday. Pro can correct any earlier date too. */
@@ -97,13 +119,14 @@ export async function correctCard(
   await loadMonth(runtime, month);
 
   const state = runtime.store.getState();
-  const isManual = findDueHabit(runtime, cardKey)?.kind === 'manual';
+  const schedule = selectSchedule(state, cardKey.habitId);
+  const isManual = findDueHabit(runtime, cardKey, schedule)?.kind === 'manual';
   if (!isManual || !canCorrectDate(cardKey.date, state.today, selectIsPro(state))) return false;
 
   const card = getCard(getLoadedMonth(runtime, month), cardKey) ?? PENDING_CARD;
   if (isDone !== (card.state === 'done')) {
+    discardUndo(runtime, cardKey);
     saveCard(runtime, cardKey, overrideCard(card, isDone, runtime.services.clock.getTimestamp()));
-    runtime.store.setState({ undo: null });
   }
   return true;
 }
@@ -126,11 +149,19 @@ function setClosedAt(runtime: Runtime, closedAt: Timestamp | null): void {
   });
 }
 
+function isAfterClose({ date, createdAt }: CardActionRequest, history: MonthHistory): boolean {
+  const closedAt = getDay(history, date)?.closedAt ?? null;
+  return closedAt !== null && (createdAt === undefined || createdAt >= closedAt);
+}
+
 /** Returns the habit of `cardKey` when it has a card on that date. The month must be loaded. */
-function findDueHabit(runtime: Runtime, cardKey: CardKey): Habit | undefined {
+function findDueHabit(
+  runtime: Runtime,
+  cardKey: CardKey,
+  schedule: HabitSchedule,
+): Habit | undefined {
   const { habitId, date } = cardKey;
   const state = runtime.store.getState();
-  const schedule = selectSchedules(state).get(habitId) ?? EMPTY_SCHEDULE;
   const card = getCard(getLoadedMonth(runtime, getMonthKey(date)), cardKey);
   const isDue = date <= state.today && getDayOutcome(schedule, card, date, null) !== 'unscheduled';
   return isDue ? findRecord(state.catalog.habits, habitId) : undefined;

@@ -7,12 +7,12 @@ import { isRingMet, type HealthSnapshot } from '@/domain/health/snapshot';
 import { getCard, getDay, setCard, type CardKey } from '@/domain/month-history';
 import { getDayOutcome } from '@/domain/outcomes';
 import { RING_KINDS, type DayCard, type RingKind } from '@/domain/records';
-import { EMPTY_SCHEDULE } from '@/domain/schedule';
 
+import { discardUndo } from './deck-actions';
 import { getLoadedMonth, loadMonth } from './month-loading';
 import { updateCatalog, updateMonth } from './record-writes';
 import type { Runtime } from './runtime';
-import { selectSchedules } from './selectors';
+import { selectSchedule } from './selectors';
 
 interface RingCard extends CardKey {
   kind: RingKind;
@@ -71,15 +71,9 @@ function listUnfinishedRingCards(runtime: Runtime, date: LocalDate): RingCard[] 
     const habitId = findRingHabit(state.catalog, kind)?.id;
     if (habitId === undefined) return [];
 
-    const schedule = selectSchedules(state).get(habitId) ?? EMPTY_SCHEDULE;
+    const schedule = selectSchedule(state, habitId);
     const card = getCard(history, { habitId, date }) ?? PENDING_CARD;
     const isUnfinished = getDayOutcome(schedule, card, date, date) === 'open';
     return isUnfinished ? [{ habitId, date, kind, card }] : [];
   });
-}
-
-/** Undoing an earlier skip of the card would otherwise revert its completion. */
-function discardUndo({ store }: Runtime, { habitId, date }: CardKey): void {
-  const { undo } = store.getState();
-  if (undo?.habitId === habitId && undo.date === date) store.setState({ undo: null });
 }

@@ -11,7 +11,7 @@ import { sortHabits } from '@/domain/habits';
 import { EMPTY_MONTH, getDay, type MonthHistory } from '@/domain/month-history';
 import { EMPTY_PROGRESS } from '@/domain/progress';
 import type { Voice } from '@/domain/records';
-import { EMPTY_SCHEDULE, groupSchedules } from '@/domain/schedule';
+import { EMPTY_SCHEDULE, groupSchedules, type HabitSchedule } from '@/domain/schedule';
 
 import type { AppState } from './app-state';
 
@@ -56,6 +56,10 @@ export function selectIsDayClosed(state: AppState): boolean {
 }
 
 export const selectSchedules = createSelector([selectCatalog], groupSchedules);
+
+export function selectSchedule(state: AppState, habitId: string): HabitSchedule {
+  return selectSchedules(state).get(habitId) ?? EMPTY_SCHEDULE;
+}
 
 const selectSortedHabits = createSelector([(state: AppState) => state.catalog.habits], sortHabits);
 

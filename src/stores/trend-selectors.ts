@@ -10,7 +10,7 @@ import {
 } from '@/domain/dates';
 import { listMonthOutcomes } from '@/domain/habit-calendar';
 import { findTodayMilestone, listMilestones } from '@/domain/milestones';
-import { EMPTY_SCHEDULE, type HabitSchedule } from '@/domain/schedule';
+import type { HabitSchedule } from '@/domain/schedule';
 import {
   buildTrend,
   countMonthCompletions,
@@ -21,7 +21,13 @@ import {
 } from '@/domain/trends';
 
 import type { AppState } from './app-state';
-import { selectHabitSummaries, selectIsDayClosed, selectSchedules, selectToday } from './selectors';
+import {
+  selectHabitSummaries,
+  selectIsDayClosed,
+  selectSchedule,
+  selectSchedules,
+  selectToday,
+} from './selectors';
 
 export const HABIT_RATE_DAY_COUNT: TrendDayCount = 365;
 
@@ -60,10 +66,6 @@ const selectLoadedHistory = createSelector(
     openDate: isClosed ? null : today,
   }),
 );
-
-function selectSchedule(state: AppState, habitId: string): HabitSchedule {
-  return selectSchedules(state).get(habitId) ?? EMPTY_SCHEDULE;
-}
 
 function selectHabitId(_state: AppState, habitId: string): string {
   return habitId;

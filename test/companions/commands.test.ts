@@ -1,4 +1,5 @@
-import { applyCardAction, closeDay, correctCard } from '@/stores/deck-actions';
+import { getMonthStorageKey } from '@/persistence/storage-schema';
+import { applyCardAction, closeDay, correctCard, undoCardAction } from '@/stores/deck-actions';
 import { deleteHabit } from '@/stores/habit-actions';
 
 import {
@@ -89,6 +90,40 @@ describe('a late command', () => {
     await deliverCommands(runtime, buildCommand({ createdAt: getUtcTimestamp(time) }));
 
     expect((await readCard(runtime, 'Walk'))?.state).toBe(expectedState);
+  });
+
+  test('keeps the Undo of a phone swipe on another card', async () => {
+    const runtime = await launchRuntime(PRO_SEED);
+    await applyCardAction(runtime, { habitId: 'Read', date: TEST_DATE, action: 'done' });
+    await deliverCommands(runtime, buildCommand({ habitId: 'Walk' }));
+
+    undoCardAction(runtime);
+
+    expect(getDeckTitles(runtime)).toEqual(['Read']);
+  });
+
+  test('is not reverted by the Undo of a phone skip on the same card', async () => {
+    const runtime = await launchRuntime(PRO_SEED);
+    await applyCardAction(runtime, { habitId: 'Walk', date: TEST_DATE, action: 'skip' });
+    await deliverCommands(runtime, buildCommand({ habitId: 'Walk' }));
+
+    undoCardAction(runtime);
+
+    expect(await readCard(runtime, 'Walk')).toMatchObject({ state: 'done' });
+  });
+
+  test('stays queued while the current month is unreadable', async () => {
+    const runtime = await launchRuntime(PRO_SEED);
+    runtime.services.clock.setLocalTime('2027-02-01');
+    runtime.services.storage.items.set(getMonthStorageKey('2027-02'), '{');
+    const date = '2027-01-12';
+
+    await deliverCommands(
+      runtime,
+      buildCommand({ date, createdAt: getUtcTimestamp('08:00', date) }),
+    );
+
+    expect(getCompanionState(runtime).queuedCommands).toHaveLength(1);
   });
 
   test('cannot be undone on the phone', async () => {

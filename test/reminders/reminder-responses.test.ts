@@ -1,8 +1,9 @@
 import { getRecentOutcome } from '@/domain/habit-summary';
+import { undoCardAction } from '@/stores/deck-actions';
 import { applyReminderResponse } from '@/stores/reminder-actions';
 
 import { TEST_DATE } from '../fakes/fake-clock';
-import { getDeckTitles, getSummary, launchRuntime } from '../support/test-runtime';
+import { completeToday, getDeckTitles, getSummary, launchRuntime } from '../support/test-runtime';
 
 function launchWithHabits() {
   return launchRuntime({ habits: [{ title: 'Walk' }, { title: 'Read', history: '-' }] });
@@ -12,6 +13,16 @@ test('a tap brings the card to the top of the deck', async () => {
   const runtime = await launchWithHabits();
 
   await applyReminderResponse(runtime, { notificationId: 'Read:2027-01-08', action: 'open' });
+
+  expect(getDeckTitles(runtime)).toEqual(['Read', 'Walk']);
+});
+
+test('Undo returns a tapped card to the top of the deck', async () => {
+  const runtime = await launchWithHabits();
+  await applyReminderResponse(runtime, { notificationId: 'Read:2027-01-08', action: 'open' });
+  await completeToday(runtime, 'Read');
+
+  undoCardAction(runtime);
 
   expect(getDeckTitles(runtime)).toEqual(['Read', 'Walk']);
 });

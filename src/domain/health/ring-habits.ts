@@ -2,6 +2,7 @@ import type { Catalog } from '../catalog';
 import type { EditTime } from '../edit-time';
 import { addHabit } from '../habits';
 import { RING_KINDS, type Habit, type RingKind } from '../records';
+import { getHabitIdsWithOpenPause } from '../schedule';
 import { endPause, startPause } from '../schedule-edits';
 import { EVERY_DAY } from '../weekdays';
 
@@ -51,7 +52,5 @@ function archiveRingHabit(catalog: Catalog, kind: RingKind, time: EditTime): Cat
 }
 
 function isArchived(catalog: Catalog, habitId: string): boolean {
-  return catalog.pausePeriods.some(
-    (period) => period.habitId === habitId && period.cause === 'archive' && period.toDate === null,
-  );
+  return getHabitIdsWithOpenPause(catalog, 'archive').has(habitId);
 }
