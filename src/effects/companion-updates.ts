@@ -17,6 +17,8 @@ export function startCompanionUpdates(runtime: Runtime): Unsubscribe {
     // The deck is rebuilt on each change of the catalog, the date or this month's cards.
     store.subscribe(selectDeck, requestRun),
     store.subscribe(selectIsPro, requestRun),
+    // A failed write aborts the update, which then runs again after the retry.
+    store.subscribe((state) => state.hasSaveFailed, requestRun),
     subscribeToForeground(runtime, requestRun),
     services.companions.subscribeToCommands(requestRun),
     stop,

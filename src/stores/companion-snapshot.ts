@@ -7,6 +7,7 @@ import {
 } from '@/domain/companions/protocol';
 import { addDays, listDates, type LocalDate } from '@/domain/dates';
 import type { Deck } from '@/domain/deck';
+import { getDeckStatus } from '@/domain/deck-status';
 import { getHeadlineWord } from '@/domain/lines/headline-word';
 import type { Habit } from '@/domain/records';
 import { isScheduled } from '@/domain/schedule';
@@ -87,10 +88,17 @@ function getLockNotice(state: AppState): CompanionPoster | null {
 
 function getDayNotice(state: AppState, deck: Deck): CompanionPoster {
   if (!state.catalog.profile) return NOTICES.onboarding;
-  if (deck.dueCount === 0) {
-    const hasHabits = selectHabitSummaries(state).some(({ status }) => status !== 'archived');
-    return hasHabits ? NOTICES.restDay : NOTICES.noHabits;
+
+  switch (getDeckStatus(deck, selectHabitSummaries(state))) {
+    case 'noHabits':
+      return NOTICES.noHabits;
+    case 'allPaused':
+    case 'restDay':
+      return NOTICES.restDay;
+    case 'closed':
+      return NOTICES.closed;
+    case 'inProgress':
+    case 'finished':
+      return deck.remaining.length > MAX_CARDS_PER_DAY ? NOTICES.moreCards : NOTICES.allDone;
   }
-  if (deck.isClosed) return NOTICES.closed;
-  return deck.remaining.length > MAX_CARDS_PER_DAY ? NOTICES.moreCards : NOTICES.allDone;
 }

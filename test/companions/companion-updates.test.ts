@@ -55,6 +55,17 @@ test('does not publish a swipe whose write is not stored', async () => {
   expect(getPublishedDay()?.doneCount).toBe(0);
 });
 
+test('publishes a swipe once the retry of its write succeeds', async () => {
+  runtime.services.storage.remainingWriteCount = 0;
+  await completeWalk();
+
+  runtime.services.storage.remainingWriteCount = Infinity;
+  await runtime.repository.flush();
+  await jest.runAllTimersAsync();
+
+  expect(getPublishedDay()?.doneCount).toBe(1);
+});
+
 test('does not send an unchanged snapshot again', async () => {
   updateProfile(runtime, { firstName: 'Noor' });
   await jest.runAllTimersAsync();

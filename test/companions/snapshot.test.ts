@@ -135,6 +135,11 @@ describe('the notice of a day', () => {
   test.each([
     ['before onboarding', null, 'Set up Sundeck on your phone'],
     ['without habits', {}, 'Add a habit on your phone'],
+    [
+      'with only a read-only ring',
+      { habits: [buildRingHabit('ring_move')] },
+      'Add a habit on your phone',
+    ],
     ['on a rest day', { habits: [{ title: 'Train', weekdays: MONDAYS }] }, 'Nothing is due today'],
     [
       'with every card done',
