@@ -38,14 +38,19 @@ export function createReminderScheduler({ services, store }: Runtime): ReminderS
   const knownById = new Map<string, KnownNotification>();
   let hasReadSystem = false;
 
-  async function readSystemNotifications(): Promise<void> {
-    const ids = await notifications.listNotificationIds();
-    for (const id of ids) knownById.set(id, FROM_EARLIER_LAUNCH);
+  async function reconcileEarlierNotifications(requiredIds: Set<string>): Promise<void> {
+    for (const id of await notifications.listNotificationIds()) {
+      // After a time zone change, a reminder whose local time has passed can still be scheduled.
+      if (!requiredIds.has(id)) await notifications.cancelNotification(id);
+      knownById.set(id, FROM_EARLIER_LAUNCH);
+    }
     hasReadSystem = true;
   }
 
-  async function removeObsoleteNotifications(required: Reminder[], state: AppState): Promise<void> {
-    const requiredIds = new Set(required.map((reminder) => reminder.id));
+  async function removeObsoleteNotifications(
+    requiredIds: Set<string>,
+    state: AppState,
+  ): Promise<void> {
     for (const [id, { fireAt }] of knownById) {
       if (requiredIds.has(id)) continue;
 
@@ -82,19 +87,20 @@ export function createReminderScheduler({ services, store }: Runtime): ReminderS
 
   return {
     async updateReminders() {
-      if (!hasReadSystem) await readSystemNotifications();
-
       const state = store.getState();
+      const context = selectReminderContext(state);
+      const currentTime = context.zoneConverter.getLocalTime(clock.getTimestamp());
+      const required = listRequiredReminders(selectHabitSummaries(state), state.today, currentTime);
+      const requiredIds = new Set(required.map((reminder) => reminder.id));
+      if (!hasReadSystem) await reconcileEarlierNotifications(requiredIds);
+
       if (!selectHasReminders(state)) {
         if (knownById.size > 0) await notifications.removeAllNotifications();
         knownById.clear();
         return;
       }
 
-      const context = selectReminderContext(state);
-      const currentTime = context.zoneConverter.getLocalTime(clock.getTimestamp());
-      const required = listRequiredReminders(selectHabitSummaries(state), state.today, currentTime);
-      await removeObsoleteNotifications(required, state);
+      await removeObsoleteNotifications(requiredIds, state);
       if (state.notificationPermission !== 'granted') return;
 
       for (const reminder of required) {

@@ -279,6 +279,25 @@ describe('a launch', () => {
     expect(getNotifications(runtime)).toMatchObject({ permission: 'requestable', scheduled: [] });
   });
 
+  test('cancels today’s reminder when its time has passed in a new time zone', async () => {
+    const { services } = await launchWithReminders();
+
+    services.clock.timeZone = 'Asia/Tokyo';
+    const runtime = await launchWithReminders({ services });
+
+    expect(listScheduledIds(runtime)).not.toContain(TODAY_ID);
+  });
+
+  test('keeps the delivered reminder of an open card', async () => {
+    const { services } = await launchWithReminders();
+
+    services.clock.setLocalTime(TEST_DATE, '16:00');
+    services.notifications.deliverDueNotifications();
+    const runtime = await launchWithReminders({ services });
+
+    expect(getNotifications(runtime).delivered).toMatchObject([{ id: TODAY_ID }]);
+  });
+
   test('cancels an obsolete reminder of an earlier launch', async () => {
     const { services } = await launchWithReminders();
 
