@@ -32,9 +32,10 @@ export function skipCard(card: DayCard, skippedAt: Timestamp): DayCard {
 
 /** Marks a card done or not done after the fact, when the time of completion is unknown. */
 export function overrideCard(card: DayCard, isDone: boolean, now: Timestamp): DayCard {
+  const unfinishedState = card.skipCount > 0 ? 'skipped' : 'pending';
   return {
     ...card,
-    state: isDone ? 'done' : 'pending',
+    state: isDone ? 'done' : unfinishedState,
     completedAt: null,
     updatedAt: getNextUpdatedAt(card, now),
   };

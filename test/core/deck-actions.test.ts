@@ -189,6 +189,18 @@ describe('correction', () => {
     },
   );
 
+  test('restores a skipped day that is marked done and then unmarked', async () => {
+    const runtime = await launchRuntime({ habits: [{ title: 'Walk', history: 's' }] });
+    const cardKey = { habitId: 'Walk', date: '2027-01-07' };
+
+    await correctCard(runtime, cardKey, true);
+    await correctCard(runtime, cardKey, false);
+
+    expect(getSummary(runtime, 'Walk').progress.recentOutcomes).toEqual([
+      { date: '2027-01-07', outcome: 'skipped' },
+    ]);
+  });
+
   test('is refused for a date before the first schedule entry', async () => {
     const runtime = await launchRuntime({ habits: [{ title: 'Walk' }] });
 
