@@ -11,6 +11,7 @@ import {
   setHabitOrder,
   type HabitInput,
 } from '@/domain/habits';
+import { getWeekdayMask } from '@/domain/schedule';
 import { endPause, setWeekdays, startPause } from '@/domain/schedule-edits';
 
 import { updateCatalog } from './record-writes';
@@ -37,7 +38,8 @@ export function updateHabit(runtime: Runtime, habitId: string, input: HabitInput
 
   updateCatalog(runtime, (catalog, time) => {
     const edited = editHabit(catalog, summary.habit, changes, time.now);
-    return weekdays === summary.weekdays ? edited : setWeekdays(edited, habitId, weekdays, time);
+    const isInEffect = weekdays === getWeekdayMask(summary.schedule, time.today);
+    return isInEffect ? edited : setWeekdays(edited, habitId, weekdays, time);
   });
   return true;
 }

@@ -154,6 +154,17 @@ test('keeps the streak of a habit that is restored after months in the archive',
   expect(getSummary(runtime, 'Walk')).toMatchObject({ status: 'active', progress: { streak: 3 } });
 });
 
+test('an edit starts a habit that was created while the clock was years ahead', async () => {
+  const runtime = await launchRuntime();
+  await moveToDate(runtime, '2030-01-01');
+  const habitId = createHabit(runtime, buildHabitInput({ title: 'Walk' }));
+  await moveToDate(runtime, '2027-01-08');
+
+  updateHabit(runtime, habitId, buildHabitInput({ title: 'Walk' }));
+
+  expect(getDeckTitles(runtime)).toEqual(['Walk']);
+});
+
 test('orders the deck as the habits were reordered', async () => {
   const runtime = await launchRuntime({ habits: FOUR_HABITS });
 
