@@ -8,6 +8,7 @@ import { selectIsDayClosed } from '@/stores/selectors';
 
 import type { SeedData } from '../../dev/scenarios/seed-data';
 import {
+  enterForeground,
   enterText,
   pressButton,
   pressControl,
@@ -147,6 +148,17 @@ describe('an existing habit', () => {
       personId: 'Sam',
       reason: 'For bedtime stories',
     });
+  });
+
+  test('explains a reason that is too long after Pro lapses', async () => {
+    const runtime = await openEditor({ ...READ_SEED, isPro: true });
+    enterText('Reason', 'W'.repeat(141));
+    runtime.services.billing.setState({ ownedPlan: null });
+    await enterForeground(runtime);
+
+    await pressButton('Save');
+
+    expect(screen.getByText('Use 140 characters or fewer.')).toBeOnTheScreen();
   });
 
   test('keeps its person and reason when a free user edits it', async () => {

@@ -1,5 +1,5 @@
 import { useRouter } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
@@ -31,8 +31,11 @@ export function MotivationFields({
 }: MotivationFieldsProps): ReactNode {
   const router = useRouter();
   const isPro = useAppState(selectIsPro);
+  // The fields outlast a lapse, because a hidden reason that is invalid would block Save.
+  const [isUnlocked, setIsUnlocked] = useState(isPro);
+  if (isPro && !isUnlocked) setIsUnlocked(true);
 
-  if (!isPro) {
+  if (!isUnlocked) {
     return (
       <ListGroup>
         <ListRow
