@@ -99,6 +99,20 @@ describe('pause', () => {
     expect(screen.getByText('Paused until 15 Jan')).toBeOnTheScreen();
   });
 
+  test.each(['2027-01-18', null])(
+    'keeps the end %s when it is confirmed unchanged',
+    async (toDate) => {
+      const runtime = await openDetail({
+        pauses: [{ cause: 'pause', fromDate: TEST_DATE, toDate }],
+      });
+
+      await pressButton('Change pause');
+      await pressButton('Pause');
+
+      expect(getSummary(runtime, 'Walk').resumeDate).toBe(toDate);
+    },
+  );
+
   test('lasts at least one day', async () => {
     await openDetail();
 
@@ -128,6 +142,14 @@ test.each([
   await pressButton(buttonName);
 
   expect(getDeckTitles(runtime)).toEqual(['Walk']);
+});
+
+test('opens the editor from the reminder row', async () => {
+  await openDetail();
+
+  await pressButton('Add a reminder');
+
+  expect(screen.getByRole('switch', { name: 'Reminder' })).toBeOnTheScreen();
 });
 
 test('shows an edit after Save', async () => {

@@ -8,7 +8,7 @@ import { Chip, ChipGroup } from '@/components/ui/chip';
 import { IconButton } from '@/components/ui/icon-button';
 import { Sheet } from '@/components/ui/sheet';
 import { SPACING } from '@/constants/theme';
-import { addDays } from '@/domain/dates';
+import { addDays, toDayNumber, type LocalDate } from '@/domain/dates';
 import { formatShortDate, formatWeekday } from '@/formatting/date-text';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { pauseHabits } from '@/stores/habit-actions';
@@ -25,18 +25,39 @@ const DURATIONS = [
   { label: 'Until I resume', dayCount: null },
 ];
 
-interface PauseSheetProps {
-  isVisible: boolean;
-  title: string;
+interface PauseFormProps {
   habitIds: string[];
+  /** The end of the pause that is being changed, or null when it lasts until resumed. */
+  currentResumeDate?: LocalDate | null;
   onClose: () => void;
 }
 
+interface PauseSheetProps extends PauseFormProps {
+  isVisible: boolean;
+  title: string;
+}
+
 /** Pauses `habitIds` from today, until a date or until they are resumed. */
-export function PauseSheet({ isVisible, title, habitIds, onClose }: PauseSheetProps): ReactNode {
+export function PauseSheet({ isVisible, title, ...formProps }: PauseSheetProps): ReactNode {
+  return (
+    <Sheet
+      isVisible={isVisible}
+      title={title}
+      message="No cards, no reminders and no broken streaks."
+      onClose={formProps.onClose}
+    >
+      <PauseForm {...formProps} />
+    </Sheet>
+  );
+}
+
+function PauseForm({ habitIds, currentResumeDate, onClose }: PauseFormProps): ReactNode {
   const runtime = useRuntime();
   const today = useAppState(selectToday);
-  const [dayCount, setDayCount] = useState<number | null>(DEFAULT_DAY_COUNT);
+  const [dayCount, setDayCount] = useState(() => {
+    if (currentResumeDate === undefined) return DEFAULT_DAY_COUNT;
+    return currentResumeDate === null ? null : toDayNumber(currentResumeDate) - toDayNumber(today);
+  });
 
   function confirmPause(): void {
     pauseHabits(runtime, habitIds, dayCount === null ? null : addDays(today, dayCount));
@@ -44,12 +65,7 @@ export function PauseSheet({ isVisible, title, habitIds, onClose }: PauseSheetPr
   }
 
   return (
-    <Sheet
-      isVisible={isVisible}
-      title={title}
-      message="No cards, no reminders and no broken streaks."
-      onClose={onClose}
-    >
+    <>
       <ChipGroup label="Length of the pause">
         {DURATIONS.map((duration) => (
           <Chip
@@ -71,7 +87,7 @@ export function PauseSheet({ isVisible, title, habitIds, onClose }: PauseSheetPr
       </Card>
       <Button label="Pause" onPress={confirmPause} />
       <Button label="Cancel" variant="text" onPress={onClose} />
-    </Sheet>
+    </>
   );
 }
 

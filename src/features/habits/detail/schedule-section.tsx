@@ -7,15 +7,20 @@ import type { HabitSummary } from '@/domain/habit-summary';
 import { formatFullDate, formatTime, formatWeekdays } from '@/formatting/date-text';
 import { useCalendarPreferences } from '@/hooks/use-calendar-preferences';
 
+import { getEditorHref } from '../habit-routes';
 import { PauseSheet } from '../pause-sheet';
 
 /** The schedule of an active or paused habit, and the way to pause it. */
 export function ScheduleSection({ summary }: { summary: HabitSummary }): ReactNode {
-  const { habit, schedule, weekdays, status } = summary;
+  const { habit, schedule, weekdays, status, resumeDate } = summary;
   const router = useRouter();
   const { firstWeekdayIndex, uses24HourClock } = useCalendarPreferences();
   const [isPauseSheetVisible, setIsPauseSheetVisible] = useState(false);
   const startDate = schedule.entries[0]?.fromDate;
+  const isPaused = status === 'paused';
+  const reminderLabel = habit.reminderTime
+    ? `Reminder at ${formatTime(habit.reminderTime, uses24HourClock)}`
+    : 'Add a reminder';
 
   return (
     <>
@@ -28,15 +33,15 @@ export function ScheduleSection({ summary }: { summary: HabitSummary }): ReactNo
         {habit.kind === 'manual' ? (
           <ListRow
             icon="bell"
-            label="Reminder"
-            value={habit.reminderTime ? formatTime(habit.reminderTime, uses24HourClock) : 'Off'}
+            label={reminderLabel}
+            onPress={() => router.navigate(getEditorHref(habit.id))}
           />
         ) : (
           <ListRow icon="rings" label="Ring settings" onPress={() => router.navigate('/health')} />
         )}
         <ListRow
           icon="pause"
-          label={status === 'paused' ? 'Change pause' : 'Pause habit'}
+          label={isPaused ? 'Change pause' : 'Pause habit'}
           onPress={() => setIsPauseSheetVisible(true)}
         />
       </ListGroup>
@@ -44,6 +49,7 @@ export function ScheduleSection({ summary }: { summary: HabitSummary }): ReactNo
         isVisible={isPauseSheetVisible}
         title="Pause this habit"
         habitIds={[habit.id]}
+        currentResumeDate={isPaused ? resumeDate : undefined}
         onClose={() => setIsPauseSheetVisible(false)}
       />
     </>
