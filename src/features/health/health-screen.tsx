@@ -59,7 +59,7 @@ export function HealthScreen(): ReactNode {
           <ListRow
             icon="shield"
             label="Manage access"
-            description={`Sundeck only reads from ${name}, and sends that data nowhere.`}
+            description={`Sundeck only reads from ${name}. Cloud sync leaves that data out.`}
             onPress={() => openHealthSettings(runtime)}
           />
         </ListGroup>

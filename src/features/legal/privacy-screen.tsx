@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 
 import { PLATFORM_VENDOR } from '@/constants/platform-vendor';
 
@@ -12,6 +13,11 @@ const {
   healthDataNames,
 } = PLATFORM_VENDOR;
 
+const WATCH_TRANSFER_TEXT =
+  Platform.OS === 'android'
+    ? 'Your progress, cards and swipes, ring cards included, travel between your phone and a paired watch through Google Play services. Without Bluetooth, they can pass through Google’s servers.'
+    : 'Your progress, cards and swipes, ring cards included, travel over Apple’s link between your phone and a paired watch.';
+
 const PRIVACY_POLICY: LegalDocument = {
   title: 'Privacy',
   headline: 'Your habits are yours',
@@ -22,14 +28,14 @@ const PRIVACY_POLICY: LegalDocument = {
       title: 'On this device',
       paragraphs: [
         'Your name, habits, history, supporters, goals and settings are stored on this device. The lines on your cards are put together here too.',
-        'If you back up this device, that backup can include everything that Sundeck stores.',
+        `If this device is backed up, to ${vendorName} or elsewhere, that backup can include everything that Sundeck stores, even while Cloud sync is off.`,
       ],
     },
     {
       title: 'Health data',
       paragraphs: [
         `Sundeck reads your ${healthDataNames} from ${healthStoreName} only after you turn on steps or activity-ring cards and allow it. It uses them to show your progress and to finish ring cards, and for nothing else. It never writes to ${healthStoreName}.`,
-        'Sundeck keeps the latest reading and the days on which a ring card was finished. Cloud sync carries neither. An export that you make includes those days, but no readings.',
+        'Sundeck keeps the latest reading and the days on which a ring card was finished. Cloud sync carries neither, but a backup of this device can hold both. An export that you make includes those days, but no readings.',
         `You can withdraw access at any time in ${healthStoreName}.`,
       ],
     },
@@ -48,7 +54,8 @@ const PRIVACY_POLICY: LegalDocument = {
     {
       title: 'Reminders, widgets and watch',
       paragraphs: [
-        `These show your habits and today’s progress, but never a supporter, a reason or your step count. Reminders are scheduled on this device. Cards reach your watch through ${vendorName}’s link between your phone and watch.`,
+        'These can show your name, your personal word, your habits and today’s progress, but never a supporter, a reason or your step count. Reminders are scheduled on this device.',
+        WATCH_TRANSFER_TEXT,
       ],
     },
     {
@@ -60,7 +67,7 @@ const PRIVACY_POLICY: LegalDocument = {
     {
       title: 'Deleting your data',
       paragraphs: [
-        'Delete all data in Settings erases everything on this device, and the cloud copy too if you choose. It doesn’t cancel a subscription or remove files that you saved elsewhere.',
+        'Delete all data in Settings erases everything on this device, and the cloud copy too if you choose. It doesn’t cancel a subscription or remove device backups and files that you saved elsewhere. Another device that still syncs keeps your name and settings, and uploads them again.',
       ],
     },
     {
