@@ -5,8 +5,7 @@ import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
 import { TitleBar } from '@/components/ui/title-bar';
-
-import { PosterIllustration } from './poster-illustration';
+import { PosterFan } from '@/features/poster/poster-fan';
 
 /** Shown for an outdated link, and when another device deletes the open habit. */
 export function MissingHabitScreen(): ReactNode {
@@ -18,7 +17,7 @@ export function MissingHabitScreen(): ReactNode {
       footer={<Button label="See your habits" onPress={() => router.dismissTo('/habits')} />}
     >
       <EmptyState
-        illustration={<PosterIllustration sceneIds={['aurora', 'dunes', 'rooftops']} word="Gone" />}
+        illustration={<PosterFan sceneIds={['aurora', 'dunes', 'rooftops']} word="Gone" />}
         title="This habit is gone"
         message="It was deleted, here or on another of your devices."
       />

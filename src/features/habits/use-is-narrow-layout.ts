@@ -8,6 +8,6 @@ const MIN_REGULAR_WIDTH = 360;
 export function useIsNarrowLayout(): boolean {
   const { width, fontScale } = useWindowDimensions();
   const { marginStart, marginEnd } = usePageFrame();
-  const pageWidth = width - Number(marginStart ?? marginEnd ?? 0);
+  const pageWidth = width - Number(marginStart ?? 0) - Number(marginEnd ?? 0);
   return pageWidth / fontScale < MIN_REGULAR_WIDTH;
 }

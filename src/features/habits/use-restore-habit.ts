@@ -1,6 +1,6 @@
 import { useRouter } from 'expo-router';
-import { AccessibilityInfo } from 'react-native';
 
+import { announceMessage } from '@/components/ui/announcements';
 import type { Habit } from '@/domain/records';
 import { restoreHabit } from '@/stores/habit-actions';
 import { useRuntime } from '@/stores/runtime-context';
@@ -12,7 +12,7 @@ export function useRestoreHabit(habit: Habit): () => void {
 
   return () => {
     const isRestored = restoreHabit(runtime, habit.id);
-    if (isRestored) AccessibilityInfo.announceForAccessibility(`${habit.title} restored`);
+    if (isRestored) announceMessage(`${habit.title} restored`);
     else router.navigate('/pro');
   };
 }

@@ -14,7 +14,10 @@ import {
 } from '@/stores/health-selectors';
 import { useAppState } from '@/stores/runtime-context';
 
-import { ActivityRings } from './activity-rings';
+import { ActivityRing } from './activity-ring';
+
+const OUTER_RING_SIZE = 76;
+const RING_SIZE_STEP = 20;
 
 /** Today's steps and rings on a scene. */
 export function HealthPoster(): ReactNode {
@@ -43,7 +46,16 @@ export function HealthPoster(): ReactNode {
     >
       {ringKinds.length > 0 && (
         <View style={styles.rings}>
-          <ActivityRings kinds={ringKinds} size={76} strokeWidth={8} theme={DARK_THEME} />
+          {ringKinds.map((kind, index) => (
+            <View key={kind} style={styles.ring}>
+              <ActivityRing
+                kind={kind}
+                size={OUTER_RING_SIZE - index * RING_SIZE_STEP}
+                strokeWidth={8}
+                theme={DARK_THEME}
+              />
+            </View>
+          ))}
         </View>
       )}
     </PosterTile>
@@ -56,8 +68,12 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: SPACING.lg,
     start: SPACING.lg,
-    padding: SPACING.sm,
+    width: OUTER_RING_SIZE + SPACING.lg,
+    height: OUTER_RING_SIZE + SPACING.lg,
+    alignItems: 'center',
+    justifyContent: 'center',
     borderRadius: RADII.full,
     backgroundColor: DARK_THEME.colors.posterOverlay,
   },
+  ring: { position: 'absolute' },
 });

@@ -6,6 +6,7 @@ import { selectAreRingCardsOn, selectIsHealthAvailable } from '@/stores/health-s
 import { useAppState, useRuntime } from '@/stores/runtime-context';
 import { selectIsPro } from '@/stores/selectors';
 
+import { PROVIDER_TEXT } from './health-text';
 import { useHealthConnection } from './use-health-connection';
 
 export function RingCardsSwitch(): ReactNode {
@@ -14,12 +15,13 @@ export function RingCardsSwitch(): ReactNode {
   const isOn = useAppState(selectAreRingCardsOn);
   const isAvailable = useAppState(selectIsHealthAvailable);
   const { isConnecting, errorMessage, startConnection } = useHealthConnection(enableRingCards);
+  const providerName = PROVIDER_TEXT[runtime.services.health.provider].name;
 
   return (
     <SwitchRow
       icon="rings"
       label="Activity-ring cards"
-      description={errorMessage}
+      description={isAvailable ? errorMessage : `Needs ${providerName}`}
       isLocked={!isPro}
       isBusy={isConnecting}
       isDisabled={!isOn && !isAvailable}

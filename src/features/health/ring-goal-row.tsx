@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
+import { announceMessage } from '@/components/ui/announcements';
 import { IconButton } from '@/components/ui/icon-button';
 import { ListRow } from '@/components/ui/list-row';
 import { RING_GOAL_RANGES, type GoalRingKind } from '@/domain/health/ring-goals';
@@ -20,7 +20,7 @@ export function RingGoalRow({ kind }: { kind: GoalRingKind }): ReactNode {
 
   function changeGoal(nextGoal: number): void {
     setRingGoal(runtime, kind, nextGoal);
-    AccessibilityInfo.announceForAccessibility(`${name}: ${nextGoal} ${unit}`);
+    announceMessage(`${name}: ${nextGoal} ${unit}`);
   }
 
   return (

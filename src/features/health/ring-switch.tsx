@@ -8,7 +8,7 @@ import { setRingEnabled } from '@/stores/health-actions';
 import { selectEnabledMetrics, selectRingProgress } from '@/stores/health-selectors';
 import { useAppState, useRuntime } from '@/stores/runtime-context';
 
-import { ActivityRings } from './activity-rings';
+import { ActivityRing } from './activity-ring';
 
 export function RingSwitch({ kind }: { kind: RingKind }): ReactNode {
   const runtime = useRuntime();
@@ -18,9 +18,7 @@ export function RingSwitch({ kind }: { kind: RingKind }): ReactNode {
   const progress = useAppState((state) => selectRingProgress(state, kind));
 
   const { title } = RING_POSTERS[kind];
-  const ring = (
-    <ActivityRings kinds={[kind]} size={36} strokeWidth={6} theme={theme} isEmpty={!isOn} />
-  );
+  const ring = <ActivityRing kind={kind} size={36} strokeWidth={6} theme={theme} isEmpty={!isOn} />;
   if (!isSupported) {
     const requirement = kind === 'ring_move' ? 'Needs a goal in Fitness' : 'Needs an Apple Watch';
     return <ListRow leading={ring} label={title} description={requirement} />;

@@ -18,6 +18,7 @@ import {
 } from '@/domain/text-fields';
 import { EVERY_DAY } from '@/domain/weekdays';
 import { useCloseScreen } from '@/hooks/use-close-screen';
+import { useTextDraft } from '@/hooks/use-text-draft';
 import { useTheme } from '@/hooks/use-theme';
 import { createHabit } from '@/stores/habit-actions';
 import { createProfile } from '@/stores/profile-actions';
@@ -34,16 +35,13 @@ export function FirstHabitScreen(): ReactNode {
   const firstName = normalizeText(useNameDraft().firstName);
   const scrollRef = useRef<ScrollView>(null);
   const [presetTitle, setPresetTitle] = useState<string | null>(PRESET_TITLES[0]);
-  const [customTitle, setCustomTitle] = useState('');
-  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const customTitle = useTextDraft(titleSchema);
 
-  const title = presetTitle ?? customTitle;
+  const title = presetTitle ?? customTitle.text;
   const { word, sceneId } = suggestPoster(title);
-  const error = getTextError(titleSchema, title);
 
   function submitHabit(): void {
-    setHasSubmitted(true);
-    if (error) return;
+    if (presetTitle === null && !customTitle.validateText()) return;
     createHabit(runtime, {
       title,
       word,
@@ -97,13 +95,13 @@ export function FirstHabitScreen(): ReactNode {
         <View onLayout={() => scrollRef.current?.scrollToEnd({ animated: false })}>
           <TextField
             label="Title"
-            value={customTitle}
-            error={hasSubmitted ? error : null}
+            value={customTitle.text}
+            error={customTitle.error}
             lengthLimit={MAX_LENGTHS.title}
             placeholder="Play guitar"
             autoFocus
             returnKeyType="done"
-            onChangeText={setCustomTitle}
+            onChangeText={customTitle.setText}
           />
         </View>
       )}

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { findRecord } from '@/domain/catalog';
 import { getReasonSample } from '@/domain/lines/sample-lines';
 import { MAX_LENGTHS, reasonSchema, truncateText } from '@/domain/text-fields';
+import { useTextDraft } from '@/hooks/use-text-draft';
 import { selectLineStyle } from '@/stores/line-selectors';
 import { deleteGoal, saveGoal } from '@/stores/people-actions';
 import { selectGoals } from '@/stores/people-selectors';
@@ -12,7 +13,6 @@ import { CardPreview } from './card-preview';
 import { EditorScreen } from './editor-screen';
 import { EXAMPLE_REASON } from './example-entries';
 import { ReasonField } from './reason-field';
-import { useTextDraft } from './use-text-draft';
 
 /** Edits the goal with `goalId`, or adds one when there is none. */
 export function GoalEditor({ goalId }: { goalId?: string }): ReactNode {

@@ -19,7 +19,7 @@ import { EXAMPLE_NAME, EXAMPLE_WORD } from './example-entries';
 const FEATURES = [
   { icon: 'heart', label: 'Supporters', description: 'Cards name your people' },
   { icon: 'speech', label: 'Goals', description: 'Cards quote your why' },
-  { icon: 'sun', label: 'Your word', description: 'Leads one card in four' },
+  { icon: 'sun', label: 'Your word', description: 'Headlines some cards' },
 ] as const;
 
 /** What People & Why shows while the Pro gate is closed. */

@@ -8,6 +8,7 @@ import { findRecord } from '@/domain/catalog';
 import { getPersonSample } from '@/domain/lines/sample-lines';
 import { RELATIONS } from '@/domain/records';
 import { MAX_LENGTHS, nameSchema, truncateText } from '@/domain/text-fields';
+import { useTextDraft } from '@/hooks/use-text-draft';
 import { selectLineStyle } from '@/stores/line-selectors';
 import { deletePerson, savePerson } from '@/stores/people-actions';
 import { selectPeople } from '@/stores/people-selectors';
@@ -17,7 +18,6 @@ import { CardPreview } from './card-preview';
 import { EditorScreen } from './editor-screen';
 import { EXAMPLE_NAME } from './example-entries';
 import { RELATION_APPEARANCES } from './relations';
-import { useTextDraft } from './use-text-draft';
 
 /** Edits the supporter with `personId`, or adds one when there is none. */
 export function PersonEditor({ personId }: { personId?: string }): ReactNode {

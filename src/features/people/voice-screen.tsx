@@ -1,19 +1,28 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
+import { OptionCard, OptionGroup } from '@/components/ui/option-card';
 import { Screen } from '@/components/ui/screen';
 import { TitleBar } from '@/components/ui/title-bar';
-import { SPACING } from '@/constants/theme';
+import { RADII } from '@/constants/theme';
 import { getVoiceSample } from '@/domain/lines/sample-lines';
 import { VOICES, type Voice } from '@/domain/records';
+import type { SceneId } from '@/domain/scenes';
+import { SceneImage } from '@/features/poster/scene-image';
+import { VOICE_NAMES } from '@/formatting/voice-text';
 import { selectLineStyle } from '@/stores/line-selectors';
 import { updateProfile } from '@/stores/profile-actions';
 import { useAppState, useRuntime } from '@/stores/runtime-context';
 import { selectIsPro } from '@/stores/selectors';
 
-import { VoiceOption } from './voice-option';
+const VOICE_SCENE_IDS: Record<Voice, SceneId> = {
+  gentle: 'lake',
+  balanced: 'trail',
+  direct: 'summit',
+  savage: 'dunes',
+};
 
 export function VoiceScreen(): ReactNode {
   const runtime = useRuntime();
@@ -32,22 +41,23 @@ export function VoiceScreen(): ReactNode {
       <AppText color="textSecondary">
         How should your cards talk to you? Change it whenever you like.
       </AppText>
-      <View role="radiogroup" aria-label="Voice" style={styles.options}>
+      <OptionGroup label="Voice">
         {VOICES.map((voice) => (
-          <VoiceOption
+          <OptionCard
             key={voice}
-            voice={voice}
-            sampleLine={getVoiceSample({ voice, firstName })}
+            title={VOICE_NAMES[voice]}
+            description={`“${getVoiceSample({ voice, firstName })}”`}
+            leading={<SceneImage sceneId={VOICE_SCENE_IDS[voice]} style={styles.scene} />}
             isSelected={voice === currentVoice}
             isLocked={!isPro && voice !== currentVoice}
             onPress={() => chooseVoice(voice)}
           />
         ))}
-      </View>
+      </OptionGroup>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  options: { gap: SPACING.md },
+  scene: { width: 66, height: 99, borderRadius: RADII.thumbnail },
 });

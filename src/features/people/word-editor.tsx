@@ -4,6 +4,7 @@ import { AppText } from '@/components/ui/app-text';
 import { TextField } from '@/components/ui/text-field';
 import { getVoiceSample } from '@/domain/lines/sample-lines';
 import { MAX_LENGTHS, truncateText, wordSchema } from '@/domain/text-fields';
+import { useTextDraft } from '@/hooks/use-text-draft';
 import { selectLineStyle, selectPersonalWord } from '@/stores/line-selectors';
 import { updateProfile } from '@/stores/profile-actions';
 import { useAppState, useRuntime } from '@/stores/runtime-context';
@@ -11,7 +12,6 @@ import { useAppState, useRuntime } from '@/stores/runtime-context';
 import { CardPreview } from './card-preview';
 import { EditorScreen } from './editor-screen';
 import { EXAMPLE_WORD } from './example-entries';
-import { useTextDraft } from './use-text-draft';
 
 export function WordEditor(): ReactNode {
   const runtime = useRuntime();

@@ -126,6 +126,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignContent: 'center',
     alignItems: 'center',
+    paddingVertical: SPACING.xs,
     paddingStart: SPACING.md,
     paddingEnd: SPACING.sm,
   },

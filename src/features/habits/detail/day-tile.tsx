@@ -2,11 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
+import { CheckIndicator } from '@/components/ui/check-indicator';
 import { Touchable } from '@/components/ui/touchable';
 import { RADII, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
-
-import { CheckIndicator } from '../check-indicator';
 
 interface DayTileProps {
   dayName: string;

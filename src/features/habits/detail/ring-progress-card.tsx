@@ -17,7 +17,7 @@ export function RingProgressCard({ kind }: { kind: RingKind }): ReactNode {
       <AppText variant="titleSmall">{label}</AppText>
       <ProgressBar label="Today’s ring" fraction={fraction} />
       <AppText variant="caption" color="textSecondary">
-        This card completes itself when your health data shows the ring closed.
+        This card finishes itself when your health data shows the ring closed.
       </AppText>
     </Card>
   );

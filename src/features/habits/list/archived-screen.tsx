@@ -14,6 +14,7 @@ import { TitleBar } from '@/components/ui/title-bar';
 import { Touchable } from '@/components/ui/touchable';
 import { SPACING } from '@/constants/theme';
 import type { HabitSummary } from '@/domain/habit-summary';
+import { PosterFan } from '@/features/poster/poster-fan';
 import { formatFullDate } from '@/formatting/date-text';
 import { deleteHabit } from '@/stores/habit-actions';
 import { useAppState, useRuntime } from '@/stores/runtime-context';
@@ -23,7 +24,6 @@ import { DeleteHabitSheet } from '../delete-habit-sheet';
 import { HabitLabel } from '../habit-label';
 import { getDetailHref } from '../habit-routes';
 import { selectArchivedSummaries } from '../habit-selectors';
-import { PosterIllustration } from '../poster-illustration';
 import { useRestoreHabit } from '../use-restore-habit';
 
 export function ArchivedScreen(): ReactNode {
@@ -35,7 +35,7 @@ export function ArchivedScreen(): ReactNode {
     return (
       <Screen header={header}>
         <EmptyState
-          illustration={<PosterIllustration sceneIds={['lake', 'cabin', 'orchard']} word="Rest" />}
+          illustration={<PosterFan sceneIds={['lake', 'cabin', 'orchard']} word="Rest" />}
           title="Nothing archived"
           message="Archive a habit from its editor to put it away and keep its history."
         />

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { CheckIndicator } from '@/components/ui/check-indicator';
 import { FieldError } from '@/components/ui/field-error';
 import { Screen } from '@/components/ui/screen';
 import { TitleBar } from '@/components/ui/title-bar';
@@ -18,7 +19,6 @@ import { selectMustChooseFour } from '@/stores/entitlement-selectors';
 import { archiveHabits } from '@/stores/habit-actions';
 import { useAppState, useRuntime } from '@/stores/runtime-context';
 
-import { CheckIndicator } from '../check-indicator';
 import { HabitLabel } from '../habit-label';
 import { selectManualSummaries } from '../habit-selectors';
 

@@ -9,13 +9,13 @@ import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { SPACING } from '@/constants/theme';
 import type { HabitSummary } from '@/domain/habit-summary';
+import { PosterFan } from '@/features/poster/poster-fan';
 import { formatCount } from '@/formatting/count-text';
 import { useAppState } from '@/stores/runtime-context';
 import { selectCanAddHabit } from '@/stores/selectors';
 
 import { PRO_THEN_NEW_HABIT_HREF } from '../habit-routes';
 import { selectListedSummaries, selectManualSummaries } from '../habit-selectors';
-import { PosterIllustration } from '../poster-illustration';
 import { ReadOnlyNotice } from '../read-only-notice';
 import { HabitRow } from './habit-row';
 import { ListActions } from './list-actions';
@@ -39,9 +39,7 @@ export function HabitsScreen(): ReactNode {
       <Screen footer={<Button label="Add habit" icon="plus" onPress={openNewHabit} />}>
         <LargeTitle title="Habits" />
         <EmptyState
-          illustration={
-            <PosterIllustration sceneIds={['blossom', 'balloons', 'falls']} word="Start" />
-          }
+          illustration={<PosterFan sceneIds={['blossom', 'balloons', 'falls']} word="Start" />}
           title="Start with one habit"
           message="Pick something small enough to do on your busiest day."
         />

@@ -1,8 +1,9 @@
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { createSelector } from 'reselect';
 
+import { announceMessage } from '@/components/ui/announcements';
 import { AppText } from '@/components/ui/app-text';
 import { Screen } from '@/components/ui/screen';
 import { TitleBar } from '@/components/ui/title-bar';
@@ -38,9 +39,7 @@ export function ReorderScreen(): ReactNode {
 
   function moveHabit(habit: Habit, toIndex: number): void {
     reorderHabits(runtime, moveItem(savedIds, habit.id, toIndex));
-    AccessibilityInfo.announceForAccessibility(
-      `${habit.title}, ${toIndex + 1} of ${savedIds.length}`,
-    );
+    announceMessage(`${habit.title}, ${toIndex + 1} of ${savedIds.length}`);
   }
 
   return (
