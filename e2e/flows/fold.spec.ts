@@ -82,3 +82,13 @@ test('no control is under the hinge', async ({ page }) => {
     controls.filter(({ left, right }) => right > fold.x && left < fold.x + fold.width),
   ).toEqual([]);
 });
+
+test('a form is above a horizontal fold, clear of the keyboard', async ({ page }) => {
+  await openApp(page, { seed: {}, path: '/name' });
+
+  await setPosture(page, 'openHorizontal');
+
+  await expect
+    .poll(() => getButton(page, 'Save').evaluate((button) => button.getBoundingClientRect().bottom))
+    .toBeLessThanOrEqual(POSTURE_PRESETS.openHorizontal.fold.y);
+});

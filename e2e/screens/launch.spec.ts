@@ -35,3 +35,18 @@ captureState('launch-unknown-route', async (page) => {
   await openApp(page, { scenario: 'free', path: '/unknown' });
   await expect(getButton(page, 'Back to Sundeck')).toBeVisible();
 });
+
+captureState('launch-render-error', async (page) => {
+  await openApp(page, { scenario: 'pro' });
+  await page.evaluate(() => {
+    // React logs the expected error, which would fail the test.
+    console.error = () => {};
+    Object.defineProperty(sundeckServices.sync, 'cloudName', {
+      get() {
+        throw new Error('cloudName is unavailable');
+      },
+    });
+  });
+  await page.getByRole('tab', { name: 'Settings' }).tap();
+  await expect(page.getByText('Something went wrong')).toBeVisible();
+});

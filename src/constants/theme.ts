@@ -5,6 +5,8 @@ const POSTER_COLORS = {
   posterOverlay: 'rgba(16, 21, 9, 0.63)',
   /** Text and icons on a `posterText` background. */
   onPosterText: '#283618',
+  /** Lightens the cards behind the top card. */
+  stackTint: '#ffffff',
   confettiGold: '#f2c14e',
   confettiCoral: '#ee8a6d',
   confettiLeaf: '#9cc069',

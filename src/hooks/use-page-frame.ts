@@ -1,11 +1,9 @@
 import { createContext, use } from 'react';
 import type { ViewStyle } from 'react-native';
 
-/** Margins that confine a full-window view to one side of a fold. Empty without a fold. */
-export type PageFrame = Pick<ViewStyle, 'marginStart' | 'marginEnd' | 'marginTop'>;
+export const PageFrameContext = createContext<ViewStyle>({});
 
-export const PageFrameContext = createContext<PageFrame>({});
-
-export function usePageFrame(): PageFrame {
+/** Returns margins that keep a full-window overlay clear of the side safe areas and of a fold. */
+export function usePageFrame(): ViewStyle {
   return use(PageFrameContext);
 }

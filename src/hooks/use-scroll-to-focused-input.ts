@@ -11,10 +11,13 @@ export function useScrollToFocusedInput(
 ): void {
   useEffect(() => {
     const subscription = Keyboard.addListener('keyboardDidShow', () => {
-      const inputBounds = TextInput.State.currentlyFocusedInput()?.getBoundingClientRect();
-      const viewportBounds = scrollRef.current?.getNativeScrollRef()?.getBoundingClientRect();
-      if (!inputBounds || !viewportBounds) return;
+      const input = TextInput.State.currentlyFocusedInput();
+      const viewport = scrollRef.current?.getNativeScrollRef();
+      // The screens beneath the focused one receive this event too.
+      if (!input || !viewport?.contains(input)) return;
 
+      const inputBounds = input.getBoundingClientRect();
+      const viewportBounds = viewport.getBoundingClientRect();
       const hiddenHeight = inputBounds.bottom + BOTTOM_MARGIN - viewportBounds.bottom;
       const distance = Math.min(hiddenHeight, inputBounds.top - viewportBounds.top);
       if (distance > 0) scrollRef.current?.scrollTo({ y: scrollOffsetRef.current + distance });

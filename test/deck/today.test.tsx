@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
-import { AccessibilityInfo, I18nManager } from 'react-native';
+import { I18nManager } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 
 import { UNDO_WINDOW_MS } from '@/domain/cards';
@@ -8,6 +8,7 @@ import { getCard } from '@/domain/month-history';
 
 import type { SeedData } from '../../dev/scenarios/seed-data';
 import { createFakeClock, TEST_DATE } from '../fakes/fake-clock';
+import { listAnnouncements } from '../support/announcements';
 import { dragTopCard, getTopCard, swipeTopCard, tapTopCard } from '../support/deck-gestures';
 import {
   advanceTime,
@@ -244,7 +245,7 @@ describe('screen reader', () => {
 
     await performAction(actionName);
 
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(expectedAnnouncement);
+    expect(listAnnouncements()).toContain(expectedAnnouncement);
   });
 });
 

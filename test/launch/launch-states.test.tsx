@@ -56,6 +56,24 @@ test('shows a failed save until a retry succeeds', async () => {
   expect(screen.queryByText('Not saved yet')).toBeNull();
 });
 
+test('hides the failed-save banner when it is dismissed', async () => {
+  const { services } = await renderApp({ seed: SEED });
+  services.storage.remainingWriteCount = 0;
+  await pressButton('Done');
+
+  await pressButton('Dismiss');
+
+  expect(screen.queryByText('Not saved yet')).toBeNull();
+});
+
+test('closes a page that a link opened before onboarding', async () => {
+  await renderApp({ path: '/privacy' });
+
+  await pressButton('Close');
+
+  expect(screen.getByLabelText('First name')).toBeOnTheScreen();
+});
+
 test('leads from an unknown route to Today', async () => {
   await renderApp({ seed: SEED, path: '/unknown' });
 

@@ -93,6 +93,15 @@ describe('Habit Detail', () => {
     expect(screen.getByRole('button', { name: 'Previous month' })).toBeDisabled();
   });
 
+  test('opens the calendar of an archived habit on its last active month', async () => {
+    const pauses = [{ cause: 'archive' as const, fromDate: '2026-12-30', toDate: null }];
+    const habits = [{ title: 'Walk', history: 'x'.repeat(20), pauses }];
+
+    await renderApp({ seed: { isPro: true, habits }, path: '/habit/Walk' });
+
+    expect(screen.getByRole('heading', { name: 'December 2026' })).toBeOnTheScreen();
+  });
+
   test('offers no correction in the calendar of a ring habit', async () => {
     const habits = [{ ...WALK, id: 'ring_move', kind: 'ring_move' as const }];
     await renderApp({ seed: { isPro: true, habits }, path: '/habit/ring_move' });

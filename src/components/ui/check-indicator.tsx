@@ -18,15 +18,15 @@ export function CheckIndicator({ isChecked }: { isChecked: boolean }): ReactNode
         isChecked && { backgroundColor: colors.success },
       ]}
     >
-      {isChecked && <Icon name="check" size={16} color="onPrimary" strokeWidth={2.8} />}
+      {isChecked && <Icon name="check" size={15} color="onPrimary" strokeWidth={2.8} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   circle: {
-    width: 28,
-    height: 28,
+    width: 24,
+    height: 24,
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 1.5,

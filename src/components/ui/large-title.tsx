@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { HEIGHTS, SPACING } from '@/constants/theme';
 
 import { AppText } from './app-text';
+
+/** In a narrower window, "Wednesday" at full size would push the accessory onto a second line. */
+const MIN_FULL_DISPLAY_WIDTH = 360;
 
 interface LargeTitleProps {
   title: string;
@@ -19,6 +22,9 @@ export function LargeTitle({
   variant = 'titleLarge',
   accessory,
 }: LargeTitleProps): ReactNode {
+  const isDisplay = variant === 'display';
+  const isNarrow = useWindowDimensions().width < MIN_FULL_DISPLAY_WIDTH;
+
   return (
     <View style={styles.header}>
       <View style={styles.text}>
@@ -27,7 +33,12 @@ export function LargeTitle({
             {overline}
           </AppText>
         )}
-        <AppText role="heading" variant={variant} allowFontScaling={variant !== 'display'}>
+        <AppText
+          role="heading"
+          variant={variant}
+          allowFontScaling={!isDisplay}
+          style={isDisplay && isNarrow && styles.narrowDisplay}
+        >
           {title}
         </AppText>
       </View>
@@ -46,4 +57,5 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
   },
   text: { flexShrink: 1 },
+  narrowDisplay: { fontSize: 34 },
 });

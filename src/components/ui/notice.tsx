@@ -8,15 +8,17 @@ import { useTheme } from '@/hooks/use-theme';
 import { AppText } from './app-text';
 import { Button } from './button';
 import { Icon } from './icon';
+import { IconButton } from './icon-button';
 import type { IconName } from './icon-paths';
 
-interface NoticeProps {
+export interface NoticeProps {
   message: string;
   title?: string;
   /** `success` and `error` are results, so the screen reader announces them. */
   tone?: 'info' | 'success' | 'error';
   icon?: IconName;
   action?: { label: string; onPress: () => void };
+  onDismiss?: () => void;
 }
 
 const TONES = {
@@ -26,7 +28,14 @@ const TONES = {
 } as const;
 
 /** An inline message with an optional next step. */
-export function Notice({ message, title, tone = 'info', icon, action }: NoticeProps): ReactNode {
+export function Notice({
+  message,
+  title,
+  tone = 'info',
+  icon,
+  action,
+  onDismiss,
+}: NoticeProps): ReactNode {
   const { colors } = useTheme();
   const { defaultIcon, iconColor, background } = TONES[tone];
   useAnnouncement(tone === 'info' ? null : message);
@@ -41,6 +50,11 @@ export function Notice({ message, title, tone = 'info', icon, action }: NoticePr
         </AppText>
         {action && <Button {...action} variant="secondary" isCompact style={styles.action} />}
       </View>
+      {onDismiss && (
+        <View style={styles.dismissButton}>
+          <IconButton icon="close" label="Dismiss" variant="plain" onPress={onDismiss} />
+        </View>
+      )}
     </View>
   );
 }
@@ -54,4 +68,5 @@ const styles = StyleSheet.create({
   },
   content: { flex: 1, gap: SPACING.xs },
   action: { alignSelf: 'flex-start', marginTop: SPACING.xs },
+  dismissButton: { margin: -SPACING.md },
 });

@@ -1,4 +1,4 @@
-import { BlurTargetView, BlurView } from 'expo-blur';
+import { BlurView } from 'expo-blur';
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { createContext, use, useRef, useState, type ReactNode, type RefObject } from 'react';
@@ -8,6 +8,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH, RADII, SCREEN_PADDING, SPACING } from '@/constants/theme';
 import { useScrollToFocusedInput } from '@/hooks/use-scroll-to-focused-input';
 import { useTheme } from '@/hooks/use-theme';
+
+import { getPhysicalPadding } from './physical-direction';
 
 const BLUR_SCROLL_OFFSET = 24;
 
@@ -42,9 +44,8 @@ export function useContentInsets(): { top: number; bottom: number; left: number;
 /** Owns safe areas, tab-bar clearance, scrolling, keyboard avoidance and the status-bar blur. */
 export function Screen({ children, header, hero, footer, scrollRef }: ScreenProps): ReactNode {
   const { colors, scheme } = useTheme();
-  const statusBarHeight = useSafeAreaInsets().top;
+  const safeArea = useSafeAreaInsets();
   const insets = useContentInsets();
-  const blurTargetRef = useRef<View>(null);
   const defaultScrollRef = useRef<ScrollView>(null);
   const scrollViewRef = scrollRef ?? defaultScrollRef;
   const scrollOffsetRef = useRef(0);
@@ -57,44 +58,47 @@ export function Screen({ children, header, hero, footer, scrollRef }: ScreenProp
   }
 
   const background = { backgroundColor: colors.background };
-  const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
+  const sideInsets = getPhysicalPadding(insets.left, insets.right);
   const contentInsets = {
     paddingTop: header ? SPACING.sm : insets.top,
     paddingBottom: footer ? SPACING.lg : insets.bottom + SPACING.sm,
   };
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.fill, background]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the bottom safe area, so the padding for that area goes behind it.
+      keyboardVerticalOffset={-safeArea.bottom}
+      style={[styles.fill, background]}
+    >
       {Boolean(hero) && !isScrolled && <HeroStatusBar />}
       {Boolean(header) && (
         <View style={[sideInsets, { paddingTop: insets.top, paddingBottom: SPACING.sm }]}>
           <View style={styles.column}>{header}</View>
         </View>
       )}
-      <BlurTargetView ref={blurTargetRef} style={styles.fill}>
-        <ScrollView
-          ref={scrollViewRef}
-          style={background}
-          contentContainerStyle={styles.grow}
-          alwaysBounceVertical={false}
-          keyboardShouldPersistTaps="handled"
-          scrollEventThrottle={32}
-          onScroll={(event) => trackScrollOffset(event.nativeEvent.contentOffset.y)}
+      <ScrollView
+        ref={scrollViewRef}
+        style={styles.fill}
+        contentContainerStyle={styles.grow}
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        scrollEventThrottle={32}
+        onScroll={(event) => trackScrollOffset(event.nativeEvent.contentOffset.y)}
+      >
+        {hero}
+        <View
+          style={[
+            styles.grow,
+            background,
+            sideInsets,
+            contentInsets,
+            Boolean(hero) && styles.overHero,
+          ]}
         >
-          {hero}
-          <View
-            style={[
-              styles.grow,
-              background,
-              sideInsets,
-              contentInsets,
-              Boolean(hero) && styles.overHero,
-            ]}
-          >
-            <View style={[styles.column, styles.content]}>{children}</View>
-          </View>
-        </ScrollView>
-      </BlurTargetView>
+          <View style={[styles.column, styles.content]}>{children}</View>
+        </View>
+      </ScrollView>
       {Boolean(footer) && (
         <View style={[sideInsets, { paddingTop: SPACING.sm, paddingBottom: insets.bottom }]}>
           <View style={[styles.column, styles.footer]}>{footer}</View>
@@ -102,11 +106,11 @@ export function Screen({ children, header, hero, footer, scrollRef }: ScreenProp
       )}
       {isScrolled && !header && (
         <BlurView
-          blurMethod="dimezisBlurViewSdk31Plus"
-          blurTarget={blurTargetRef}
-          intensity={80}
-          tint={scheme}
-          style={[styles.statusBarBlur, { height: statusBarHeight }]}
+          // Android draws only the tint. Its blur needs a `BlurTargetView` around the content, whose
+          // children vanish as soon as a back transition starts (expo-blur 57.0.3).
+          intensity={100}
+          tint={scheme === 'dark' ? 'systemThickMaterialDark' : 'systemChromeMaterialLight'}
+          style={[styles.statusBarBlur, { height: safeArea.top }]}
         />
       )}
     </KeyboardAvoidingView>

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
+import { getPhysicalRowStyle } from '@/components/ui/physical-direction';
 import { HEIGHTS, SPACING } from '@/constants/theme';
 
-import { getPhysicalRowStyle } from './physical-direction';
 import { UndoButton } from './undo-button';
 import { useDeckButtons, type DeckButton } from './use-deck-buttons';
 import type { DeckController } from './use-deck-controller';

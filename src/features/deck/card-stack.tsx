@@ -20,7 +20,7 @@ import type { DeckController } from './use-deck-controller';
 const MAX_ASPECT_RATIO = 1.25;
 
 const ACCESSIBILITY_ACTIONS = [
-  { name: 'activate' },
+  { name: 'activate', label: 'Open habit' },
   { name: 'done', label: 'Done' },
   { name: 'skip', label: 'Skip' },
 ];
@@ -36,6 +36,7 @@ export function CardStack({ controller, fold }: CardStackProps): ReactNode {
   const { applyAction, openHabit } = controller;
   const [cardWidth, setCardWidth] = useState(useWindowDimensions().width);
   const cards = listStackCards(deck, transition);
+  const thirdCard = deck.remaining[VISIBLE_CARD_COUNT];
 
   function measureArea({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     if (layout.height > 0) setCardWidth(Math.min(layout.width, layout.height * MAX_ASPECT_RATIO));
@@ -60,9 +61,11 @@ export function CardStack({ controller, fold }: CardStackProps): ReactNode {
           accessibilityHint="Opens the habit"
           accessibilityActions={ACCESSIBILITY_ACTIONS}
           onAccessibilityAction={handleAccessibilityAction}
+          // VoiceOver's double tap sends no `activate` action.
+          onAccessibilityTap={topCard && (() => openHabit(topCard.habit))}
           style={[styles.stack, { maxWidth: cardWidth }]}
         >
-          {topCard && deck.remaining.length > VISIBLE_CARD_COUNT && <StackEdges />}
+          {topCard && thirdCard && <StackEdges sceneId={thirdCard.habit.sceneId} />}
           {cards.map((card) => (
             <DeckCard
               key={card.key}

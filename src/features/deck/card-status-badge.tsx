@@ -29,7 +29,7 @@ function RingBadge({ kind }: { kind: RingKind }): ReactNode {
   if (status === 'needsPermission') return <PosterBadge icon="heart" label={label} />;
 
   const gauge = (
-    <CircularGauge fraction={fraction} size={24} strokeWidth={5} color={colors.posterText} />
+    <CircularGauge fraction={fraction} size={24} strokeWidth={5} color={colors.confettiCoral} />
   );
   return <PosterBadge leading={gauge} label={label} />;
 }

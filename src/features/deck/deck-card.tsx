@@ -75,7 +75,7 @@ export function DeckCard({
           style={[
             StyleSheet.absoluteFill,
             styles.tint,
-            { backgroundColor: colors.posterText },
+            { backgroundColor: colors.stackTint },
             motion.tintStyle,
           ]}
         />

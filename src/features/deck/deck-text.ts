@@ -4,7 +4,7 @@ import type { Deck } from '@/domain/deck';
 import type { DeckStatus, NextDeck } from '@/domain/deck-status';
 import type { HabitSummary } from '@/domain/habit-summary';
 import type { RingProgress } from '@/domain/health/ring-progress';
-import { formatCount } from '@/formatting/count-text';
+import { formatCount, formatStreak } from '@/formatting/count-text';
 import { formatDate, formatWeekday } from '@/formatting/date-text';
 
 export const HINTS = {
@@ -28,8 +28,8 @@ export function formatDoneCount(deck: Deck): string {
 }
 
 /** "12-day streak", or null without a streak. */
-export function formatStreak({ progress }: HabitSummary): string | null {
-  return progress.streak > 0 ? `${progress.streak}-day streak` : null;
+export function describeStreak({ progress }: HabitSummary): string | null {
+  return progress.streak > 0 ? formatStreak(progress.streak) : null;
 }
 
 /** Returns what a screen reader speaks for the top card. */
@@ -39,7 +39,7 @@ export function describeCard(
   ringProgress: RingProgress | null,
 ): string {
   const ringText = ringProgress && `${ringProgress.label}.`;
-  return [`${summary.habit.title}.`, ringText, line, formatStreak(summary)]
+  return [`${summary.habit.title}.`, ringText, line, describeStreak(summary)]
     .filter(Boolean)
     .join(' ');
 }

@@ -9,7 +9,7 @@ import { PosterTile } from '@/features/poster/poster-tile';
 import { formatCount } from '@/formatting/count-text';
 import { useTheme } from '@/hooks/use-theme';
 
-import { formatStreak } from './deck-text';
+import { describeStreak } from './deck-text';
 
 interface ResultTileProps {
   summary: HabitSummary;
@@ -27,7 +27,7 @@ export function ResultTile({ summary, time, isLarge, onPress }: ResultTileProps)
 
   const result = isDone ? 'Done' : 'Missed';
   const details = [time, progress.streak > 0 && formatCount(progress.streak, 'day')];
-  const label = [habit.title, result, time, formatStreak(summary)].filter(Boolean).join(', ');
+  const label = [habit.title, result, time, describeStreak(summary)].filter(Boolean).join(', ');
 
   return (
     <Touchable aria-label={label} onPress={onPress} style={styles.fill}>

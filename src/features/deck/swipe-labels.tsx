@@ -4,11 +4,10 @@ import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reani
 
 import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
+import { getPhysicalRowStyle } from '@/components/ui/physical-direction';
 import { RADII, SPACING } from '@/constants/theme';
 import type { CardAction } from '@/domain/cards';
 import { useTheme } from '@/hooks/use-theme';
-
-import { getPhysicalRowStyle } from './physical-direction';
 
 const LABELS = {
   done: {

@@ -1,7 +1,8 @@
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Easing, ReduceMotion, useSharedValue, withTiming } from 'react-native-reanimated';
 
+import { announceMessage } from '@/components/ui/announcements';
 import { CircularGauge } from '@/components/ui/circular-gauge';
 import { Touchable } from '@/components/ui/touchable';
 import { SPACING } from '@/constants/theme';
@@ -36,7 +37,7 @@ export function UndoButton({ size, children, caption }: UndoButtonProps): ReactN
 
   function undoAction(): void {
     undoCardAction(runtime);
-    AccessibilityInfo.announceForAccessibility('Undone. The card is back.');
+    announceMessage('Undone. The card is back.');
   }
 
   return (

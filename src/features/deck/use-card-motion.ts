@@ -24,8 +24,10 @@ import { isTopCard, type StackCard } from './stack-cards';
 /** How far each card shows below the one in front of it. */
 export const STACK_OFFSET = 8;
 
+/** How much paler each card is than the one in front of it. */
+export const STACK_TINT_OPACITY = 0.22;
+
 const STACK_SCALE_STEP = 0.06;
-const STACK_TINT_OPACITY = 0.3;
 const MAX_ROTATION_DEGREES = 10;
 const EXIT_WIDTH_FACTOR = 1.35;
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
+import { announceMessage } from '@/components/ui/announcements';
 import type { LocalDate } from '@/domain/dates';
 import type { Deck } from '@/domain/deck';
 import { closeDay, reopenDay } from '@/stores/deck-actions';
@@ -23,7 +23,7 @@ export function useDayClosing(deck: Deck): DayClosing {
   function confirmClose(): void {
     setConfirmingDate(null);
     closeDay(runtime);
-    AccessibilityInfo.announceForAccessibility('The day is closed.');
+    announceMessage('The day is closed.');
   }
 
   return {
@@ -36,7 +36,7 @@ export function useDayClosing(deck: Deck): DayClosing {
     cancelClose: () => setConfirmingDate(null),
     reopenDay() {
       reopenDay(runtime);
-      AccessibilityInfo.announceForAccessibility('The day is open again.');
+      announceMessage('The day is open again.');
     },
   };
 }

@@ -1,8 +1,8 @@
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 
+import { announceMessage } from '@/components/ui/announcements';
 import { playHaptic } from '@/components/ui/haptics';
 import type { CardAction } from '@/domain/cards';
 import type { Deck } from '@/domain/deck';
@@ -73,7 +73,7 @@ export function useDeckController(): DeckController {
 
     const state = runtime.store.getState();
     const nextDeck = selectDeck(state);
-    AccessibilityInfo.announceForAccessibility(describeAction(habit.title, action, nextDeck));
+    announceMessage(describeAction(habit.title, action, nextDeck));
     if (action === 'done') playHaptic('success');
     if (action === 'skip' && !state.settings.hasSeenSkipHint) {
       updateSettings(runtime, { hasSeenSkipHint: true });

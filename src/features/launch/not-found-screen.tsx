@@ -1,15 +1,12 @@
-import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/button';
-import { useAppState } from '@/stores/runtime-context';
-import { selectIsOnboarded } from '@/stores/selectors';
+import { useCloseScreen } from '@/hooks/use-close-screen';
 
 import { ProblemScreen } from './problem-screen';
 
 export function NotFoundScreen(): ReactNode {
-  const router = useRouter();
-  const isOnboarded = useAppState(selectIsOnboarded);
+  const closeScreen = useCloseScreen();
 
   return (
     <ProblemScreen
@@ -18,10 +15,7 @@ export function NotFoundScreen(): ReactNode {
       title="There’s nothing here"
       message="That link doesn’t lead anywhere in Sundeck."
     >
-      <Button
-        label="Back to Sundeck"
-        onPress={() => router.dismissTo(isOnboarded ? '/' : '/onboarding')}
-      />
+      <Button label="Back to Sundeck" onPress={closeScreen} />
     </ProblemScreen>
   );
 }

@@ -34,5 +34,11 @@ export function ProblemScreen({
 }
 
 const styles = StyleSheet.create({
-  poster: { width: '46%', maxWidth: 200, aspectRatio: 0.72, transform: [{ rotate: '-4deg' }] },
+  poster: {
+    width: '46%',
+    maxWidth: 200,
+    maxHeight: 278,
+    aspectRatio: 0.72,
+    transform: [{ rotate: '-4deg' }],
+  },
 });

@@ -1,5 +1,6 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
 
 import { Button } from '@/components/ui/button';
@@ -22,6 +23,8 @@ export function RenderErrorScreen({ error, retry }: ErrorBoundaryProps): ReactNo
       title="Something went wrong"
       message="This screen couldn’t be shown. Your habits and history are safe."
     >
+      {/* This screen replaces the root layout, and with it the status bar's style. */}
+      <StatusBar style="auto" />
       <Button label="Try again" onPress={retry} />
     </ProblemScreen>
   );

@@ -1,10 +1,12 @@
-import type { ReactElement, ReactNode } from 'react';
-import { I18nManager, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { use, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { getPhysicalMargins, getPhysicalRowStyle } from '@/components/ui/physical-direction';
+import { TabBarInsetContext } from '@/components/ui/screen';
 import type { Fold } from '@/domain/posture';
 import { SceneImage } from '@/features/poster/scene-image';
-import { PageFrameContext, type PageFrame } from '@/hooks/use-page-frame';
+import { PageFrameContext } from '@/hooks/use-page-frame';
 import type { AppState } from '@/stores/app-state';
 import { useAppState } from '@/stores/runtime-context';
 
@@ -18,18 +20,16 @@ function selectDividingFold({ posture }: AppState): Fold | null {
   return fold.orientation === 'vertical' || fold.height > 0 ? fold : null;
 }
 
+/** Overlays are physically left of a vertical fold, and below a horizontal one. */
 export function PageFrameProvider({ children }: { children: ReactNode }): ReactNode {
   const fold = useAppState(selectDividingFold);
+  const { left, right } = useSafeAreaInsets();
   const { width } = useWindowDimensions();
-  return <PageFrameContext value={getPageFrame(fold, width)}>{children}</PageFrameContext>;
-}
-
-/** The page is physically left of a vertical fold, and below a horizontal one. */
-function getPageFrame(fold: Fold | null, windowWidth: number): PageFrame {
-  if (!fold) return {};
-  if (fold.orientation === 'horizontal') return { marginTop: fold.y + fold.height };
-  const rightMargin = windowWidth - fold.x;
-  return I18nManager.isRTL ? { marginStart: rightMargin } : { marginEnd: rightMargin };
+  const pageFrame = {
+    ...getPhysicalMargins(left, fold?.orientation === 'vertical' ? width - fold.x : right),
+    marginTop: fold?.orientation === 'horizontal' ? fold.y + fold.height : 0,
+  };
+  return <PageFrameContext value={pageFrame}>{children}</PageFrameContext>;
 }
 
 /** A navigator's `screenLayout`. */
@@ -41,32 +41,35 @@ export function renderScreenLayout(props: {
   return <FoldPage>{props.children}</FoldPage>;
 }
 
-/** Keeps a screen on one page, with a scene on the other. The screen stays mounted when folding. */
+/**
+ * Keeps a screen on one page, with a scene on the other. The screen stays mounted when folding.
+ * It is above a horizontal fold, because the keyboard covers the lower page.
+ */
 function FoldPage({ children }: { children: ReactNode }): ReactNode {
   const fold = useAppState(selectDividingFold);
   const insets = useSafeAreaInsets();
-  const { marginStart, marginEnd, marginTop } = getPageFrame(fold, useWindowDimensions().width);
-  const isSideBySide = fold?.orientation === 'vertical';
-  const foldSideInset = isSideBySide ? { right: 0 } : { top: 0 };
+  const tabBarInset = use(TabBarInsetContext);
+  const isLeftPage = fold?.orientation === 'vertical';
+  const isTopPage = fold?.orientation === 'horizontal';
+  const pageSize = fold && (isLeftPage ? { width: fold.x } : { height: fold.y });
+  const pageInsets = {
+    ...insets,
+    right: isLeftPage ? 0 : insets.right,
+    bottom: isTopPage ? 0 : insets.bottom,
+  };
 
   return (
-    <View style={[styles.fill, isSideBySide && styles.sideBySide]}>
-      {fold && (
-        <SceneImage
-          sceneId="trail"
-          style={{ width: marginStart ?? marginEnd, height: marginTop }}
-        />
-      )}
-      <View style={styles.fill}>
-        <SafeAreaInsetsContext value={fold ? { ...insets, ...foldSideInset } : insets}>
-          {children}
+    <View style={[styles.fill, isLeftPage && getPhysicalRowStyle()]}>
+      <View style={pageSize ?? styles.fill}>
+        <SafeAreaInsetsContext value={pageInsets}>
+          <TabBarInsetContext value={isTopPage ? 0 : tabBarInset}>{children}</TabBarInsetContext>
         </SafeAreaInsetsContext>
       </View>
+      {fold && <SceneImage sceneId="trail" verticalPosition={0.45} style={styles.fill} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  sideBySide: { flexDirection: I18nManager.isRTL ? 'row' : 'row-reverse' },
 });

@@ -1,7 +1,7 @@
 import { GlassView, isGlassEffectAPIAvailable, isLiquidGlassAvailable } from 'expo-glass-effect';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
@@ -52,7 +52,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
         colorScheme={scheme}
         style={[styles.capsule, !hasGlass && solidStyle]}
       >
-        {TABS.map(({ routeName, label, icon }) => {
+        {TABS.map(({ routeName, label, icon }, index) => {
           const isSelected = routeName === selectedRouteName;
           return (
             <Touchable
@@ -60,6 +60,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
               role="tab"
               aria-label={label}
               aria-selected={isSelected}
+              accessibilityValue={{ text: describeTabPosition(index) }}
               onPress={() => navigation.navigate(routeName)}
               style={[
                 styles.tab,
@@ -78,6 +79,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
       </GlassView>
     </View>
   );
+}
+
+/** The `tab` role maps to no trait on iOS, so VoiceOver would read a tab as plain text. */
+function describeTabPosition(index: number): string | undefined {
+  return Platform.OS === 'ios' ? `Tab, ${index + 1} of ${TABS.length}` : undefined;
 }
 
 const styles = StyleSheet.create({

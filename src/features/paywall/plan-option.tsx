@@ -70,7 +70,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
-    paddingHorizontal: 14,
+    paddingHorizontal: SPACING.md,
     paddingVertical: 11,
     borderWidth: 2,
     borderRadius: RADII.control,

@@ -6,6 +6,7 @@ import { I18nManager, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { Touchable } from '@/components/ui/touchable';
 import { RADII, SPACING } from '@/constants/theme';
+import { PosterWord } from '@/features/poster/poster-word';
 import { SCENE_ARTWORK } from '@/features/poster/scene-assets';
 import { SceneImage } from '@/features/poster/scene-image';
 import type { AppState } from '@/stores/app-state';
@@ -38,10 +39,8 @@ export function ProBanner(): ReactNode {
           style={StyleSheet.absoluteFill}
         />
       </View>
-      <AppText variant="displaySmall" color="posterText" style={styles.title}>
-        Sundeck Pro
-      </AppText>
-      <AppText variant="label" color="posterText">
+      <PosterWord word="Sundeck Pro" fontSize={24} />
+      <AppText variant="label" color="posterText" maxFontSizeMultiplier={1.4}>
         {caption}
       </AppText>
     </Touchable>
@@ -66,7 +65,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.card,
     overflow: 'hidden',
   },
-  title: { fontSize: 24 },
   artwork: { position: 'absolute', top: 0, bottom: 0, end: 0, width: ARTWORK_WIDTH },
   mirrored: { transform: [{ scaleX: -1 }] },
 });

@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
+import { announceMessage } from '@/components/ui/announcements';
 import { playHaptic } from '@/components/ui/haptics';
 import type { Plan } from '@/domain/products';
 import { selectActivePlan } from '@/stores/entitlement-selectors';
@@ -25,7 +25,7 @@ export function ProScreen({ onUpgrade }: ProScreenProps): ReactNode {
 
   const finishUpgrade = useEffectEvent(() => {
     playHaptic('success');
-    AccessibilityInfo.announceForAccessibility('Sundeck Pro is on.');
+    announceMessage('Sundeck Pro is on.');
     onUpgrade();
   });
 

@@ -13,7 +13,7 @@ export function PurchaseRows(): ReactNode {
 
   return (
     <>
-      <ListRow icon="calendar" label="Manage subscription" onPress={manageSubscription} />
+      <ListRow icon="creditCard" label="Manage subscription" onPress={manageSubscription} />
       <ListRow
         icon="refresh"
         label="Restore purchases"

@@ -39,7 +39,7 @@ export function PosterScrim({
             `${baseColor}d7`,
             baseColor,
           ]}
-          style={{ height: fadeHeight }}
+          style={[styles.fade, { height: fadeHeight }]}
         />
         <View style={[styles.solid, { backgroundColor: baseColor }]} />
       </View>
@@ -55,7 +55,10 @@ const styles = StyleSheet.create({
     end: 0,
     bottom: 0,
     opacity: SCRIM_OPACITY,
+    overflow: 'hidden',
     pointerEvents: 'none',
   },
+  // Clips the first row, where a scaled capture can blend in the gradient's opaque last row.
+  fade: { marginTop: -1 },
   solid: { flex: 1 },
 });

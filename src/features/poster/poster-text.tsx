@@ -55,7 +55,11 @@ export function PosterText({ sceneId, word, line, status }: PosterTextProps): Re
       style={styles.container}
     >
       <PosterScrim sceneId={sceneId} fadeHeight={size.wordFontSize} style={styles.scrim}>
-        <ScrollView scrollEnabled={isOverflowing} persistentScrollbar style={styles.viewport}>
+        <ScrollView
+          scrollEnabled={isOverflowing}
+          persistentScrollbar={isOverflowing}
+          style={styles.viewport}
+        >
           <View
             onLayout={({ nativeEvent: { layout } }) => {
               if (layout.height > 0)

@@ -28,6 +28,8 @@ const APPEARANCES: Record<DayOutcome, OutcomeAppearance> = {
 
 const LEGEND_OUTCOMES: DayOutcome[] = ['done', 'missed', 'open'];
 
+const FACE_INSET = 2;
+
 interface CalendarDayProps {
   date: LocalDate;
   outcome: DayOutcome;
@@ -98,8 +100,8 @@ function getOutcomeStyle(
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: HEIGHTS.target, padding: 2 },
-  face: { flexGrow: 1, justifyContent: 'center', borderRadius: 14 },
+  target: { padding: FACE_INSET },
+  face: { minHeight: HEIGHTS.target - 2 * FACE_INSET, justifyContent: 'center', borderRadius: 14 },
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.lg },
   legendItem: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   swatch: { width: 14, height: 14, borderRadius: 5 },

@@ -5,8 +5,9 @@ import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
 import { HEIGHTS, SCREEN_PADDING, SPACING } from '@/constants/theme';
-import { addMonths, getMonthKey } from '@/domain/dates';
+import { addDays, addMonths, getMonthKey, type LocalDate, type MonthKey } from '@/domain/dates';
 import type { HabitSummary } from '@/domain/habit-summary';
+import { hasStarted, type HabitSchedule } from '@/domain/schedule';
 import { useAppState } from '@/stores/runtime-context';
 import { selectHabitSummary, selectIsPro, selectToday } from '@/stores/selectors';
 
@@ -42,7 +43,7 @@ function HabitCalendar({ summary: { habit, schedule } }: { summary: HabitSummary
   const today = useAppState(selectToday);
   const currentMonth = getMonthKey(today);
   const firstMonth = getMonthKey(schedule.entries[0]?.fromDate ?? today);
-  const [month, setMonth] = useState(currentMonth);
+  const [month, setMonth] = useState(getLastActiveMonth(schedule, today));
   const [width, setWidth] = useState(MIN_CARD_WIDTH);
   const minGridWidth = Math.min(MIN_GRID_WIDTH, width + 2 * SCREEN_PADDING);
 
@@ -83,6 +84,13 @@ function HabitCalendar({ summary: { habit, schedule } }: { summary: HabitSummary
       </View>
     </Card>
   );
+}
+
+/** Returns the month of an archived habit's last day, and otherwise the current month. */
+function getLastActiveMonth(schedule: HabitSchedule, today: LocalDate): MonthKey {
+  const archive = schedule.pauses.find(({ cause, toDate }) => cause === 'archive' && !toDate);
+  const lastDate = archive ? addDays(archive.fromDate, -1) : today;
+  return getMonthKey(hasStarted(schedule, lastDate) ? lastDate : today);
 }
 
 const styles = StyleSheet.create({

@@ -55,7 +55,7 @@ function TimedCelebration({ milestone }: { milestone: TodayMilestone }): ReactNo
 
 function MilestoneBanner({ milestone }: { milestone: Milestone }): ReactNode {
   const { colors, shadows } = useTheme();
-  const { top, left, right } = useContentInsets();
+  const { top } = useContentInsets();
   const pageFrame = usePageFrame();
   const isPro = useAppState(selectIsPro);
   const openMilestone = useOpenMilestone();
@@ -66,7 +66,7 @@ function MilestoneBanner({ milestone }: { milestone: Milestone }): ReactNode {
     <Animated.View
       entering={FadeIn.duration(ENTER_DURATION_MS).reduceMotion(ReduceMotion.Never)}
       exiting={FadeOut.duration(EXIT_DURATION_MS).reduceMotion(ReduceMotion.Never)}
-      style={[styles.frame, pageFrame, { top: top - SPACING.xs, left, right }]}
+      style={[styles.frame, pageFrame, { top: top - SPACING.xs }]}
     >
       <View
         style={[
@@ -104,6 +104,8 @@ function MilestoneBanner({ milestone }: { milestone: Milestone }): ReactNode {
 const styles = StyleSheet.create({
   frame: {
     position: 'absolute',
+    left: 0,
+    right: 0,
     alignItems: 'center',
     paddingHorizontal: SPACING.lg,
     pointerEvents: 'box-none',
@@ -117,6 +119,6 @@ const styles = StyleSheet.create({
     padding: SPACING.sm,
     borderRadius: RADII.card,
   },
-  thumbnail: { width: 54, height: 54, borderRadius: SPACING.lg },
+  thumbnail: { width: 58, height: 58, borderRadius: SPACING.lg },
   text: { flex: 1 },
 });

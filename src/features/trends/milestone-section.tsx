@@ -113,7 +113,7 @@ function TileText({ dayCount, caption, color }: TileTextProps): ReactNode {
         variant="badge"
         color={color}
         isCentered
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={1.3}
         style={styles.caption}
       >
         {caption}

@@ -52,9 +52,9 @@ export function PeriodPicker({ value, onChange }: PeriodPickerProps): ReactNode 
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', paddingHorizontal: SPACING.xs, borderRadius: RADII.full },
-  target: { minHeight: HEIGHTS.target, paddingVertical: SPACING.xs },
+  target: { paddingVertical: SPACING.xs },
   segment: {
-    flexGrow: 1,
+    minHeight: HEIGHTS.target - 2 * SPACING.xs,
     justifyContent: 'center',
     paddingHorizontal: 9,
     borderRadius: RADII.full,

@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { getPhysicalPadding, getPhysicalRowStyle } from '@/components/ui/physical-direction';
 import { useContentInsets } from '@/components/ui/screen';
 import { SPACING } from '@/constants/theme';
 
 import { CoverRail } from './cover-rail';
 import { DeckArea } from '../deck-area';
-import { getPhysicalPadding, getPhysicalRowStyle } from '../physical-direction';
 import type { DeckController } from '../use-deck-controller';
 
 const RAIL_WIDTH = 84;

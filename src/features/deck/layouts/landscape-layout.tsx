@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { getPhysicalRowStyle } from '@/components/ui/physical-direction';
 import { useContentInsets } from '@/components/ui/screen';
 
 import { Page } from './page';
 import { ActionBar } from '../action-bar';
 import { DeckArea } from '../deck-area';
 import { DoneCounter } from '../done-counter';
-import { getPhysicalRowStyle } from '../physical-direction';
 import { TodayHeader } from '../today-header';
 import type { DeckController } from '../use-deck-controller';
 

@@ -8,9 +8,8 @@ import {
 } from 'react-native';
 import type { EdgeInsets } from 'react-native-safe-area-context';
 
+import { getPhysicalPadding } from '@/components/ui/physical-direction';
 import { MAX_CONTENT_WIDTH, SCREEN_PADDING, SPACING } from '@/constants/theme';
-
-import { getPhysicalPadding } from '../physical-direction';
 
 /** In a shorter window, the gaps shrink to leave more room for the card. */
 const MIN_REGULAR_HEIGHT = 700;

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { LargeTitle } from '@/components/ui/large-title';
 import { Notice } from '@/components/ui/notice';
+import { getPhysicalRowStyle } from '@/components/ui/physical-direction';
 import { useContentInsets } from '@/components/ui/screen';
 import { SCREEN_PADDING } from '@/constants/theme';
 import type { Fold } from '@/domain/posture';
@@ -14,7 +15,6 @@ import { Page } from './page';
 import { ActionBar } from '../action-bar';
 import { DeckArea } from '../deck-area';
 import { formatDoneCount } from '../deck-text';
-import { getPhysicalRowStyle } from '../physical-direction';
 import { TodayHeader } from '../today-header';
 import type { DeckController } from '../use-deck-controller';
 
