@@ -10,7 +10,7 @@ import { INITIAL_DEVICE_VALUES, type DeviceValues } from '@/persistence/storage-
 import type { NotificationPermission } from '@/services/notifications';
 
 /** The latest card action, while it can be undone. */
-export interface UndoEntry extends CardKey {
+interface UndoEntry extends CardKey {
   action: CardAction;
   previousCard: DayCard | undefined;
   previousFrontHabitId: string | null;

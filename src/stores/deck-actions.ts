@@ -105,7 +105,7 @@ export function discardUndo({ store }: Runtime, { habitId, date }: CardKey): voi
 }
 
 /** Everyone can correct today and yesterday. Pro can correct any earlier date too. */
-export function canCorrectDate(date: LocalDate, today: LocalDate, isPro: boolean): boolean {
+function canCorrectDate(date: LocalDate, today: LocalDate, isPro: boolean): boolean {
   return date <= today && (isPro || date >= addDays(today, -1));
 }
 
