@@ -94,6 +94,27 @@ describe('Import', () => {
     expect(listSummaries(runtime)[0].weekdays).toBe(toWeekdayMask([1, 6]));
   });
 
+  test('asks before Back discards edited weekdays', async () => {
+    await chooseFile(WEEKLY_RUN_ZIP, {});
+    await pressButton('Change days for Run');
+    await pressControl('checkbox', 'Saturday');
+    await pressButton('Save days');
+
+    await pressButton('Back');
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  test('ignores Back while it writes', async () => {
+    const { services } = await chooseFile(WEEKLY_RUN_ZIP, {});
+    services.storage.setItem = () => new Promise(() => {});
+    await pressButton('Import');
+
+    await pressButton('Back');
+
+    expect(screen.getByRole('button', { name: 'Importing' })).toBeOnTheScreen();
+  });
+
   test('does not save a choice of no weekdays', async () => {
     await chooseFile(WEEKLY_RUN_ZIP, {});
 

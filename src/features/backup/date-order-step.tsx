@@ -1,17 +1,15 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { FieldError } from '@/components/ui/field-error';
+import { OptionCard, OptionGroup } from '@/components/ui/option-card';
 import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
 import { TitleBar } from '@/components/ui/title-bar';
-import { SPACING } from '@/constants/theme';
 import type { DateOrderQuestion } from '@/domain/backup/date-order';
 import type { DateOrder } from '@/domain/backup/date-parsing';
+import { BannerPoster } from '@/features/poster/banner-poster';
 import { formatFullDate } from '@/formatting/date-text';
 
-import { BannerPoster } from './banner-poster';
-import { OptionCard } from './option-card';
 import { ProgressButton } from './progress-button';
 
 const ORDER_DESCRIPTIONS: Record<DateOrder, string> = {
@@ -51,7 +49,7 @@ export function DateOrderStep({ question, readProgress, onAnswer }: DateOrderSte
     <Screen header={<TitleBar title="Import" />} footer={footer}>
       <BannerPoster sceneId="rooftops" word={question.dateText} caption="A date from your file" />
       <Section title="Which day is this?" titleVariant="titleSmall">
-        <View role="radiogroup" aria-label="Which day is this?" style={styles.options}>
+        <OptionGroup label="Which day is this?">
           {question.options.map(({ order, date }) => (
             <OptionCard
               key={order}
@@ -61,12 +59,8 @@ export function DateOrderStep({ question, readProgress, onAnswer }: DateOrderSte
               onPress={() => setSelectedOrder(order)}
             />
           ))}
-        </View>
+        </OptionGroup>
       </Section>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  options: { gap: SPACING.md },
-});

@@ -1,17 +1,15 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { Notice } from '@/components/ui/notice';
+import { OptionCard, OptionGroup } from '@/components/ui/option-card';
 import { Screen } from '@/components/ui/screen';
 import { TitleBar } from '@/components/ui/title-bar';
-import { SPACING } from '@/constants/theme';
+import { BannerPoster } from '@/features/poster/banner-poster';
 import { formatCount } from '@/formatting/count-text';
 import { UnreadableDataError } from '@/persistence/storage-errors';
 import { shareExport, type ExportFormat } from '@/stores/export-actions';
 import { useAppState, useRuntime } from '@/stores/runtime-context';
 
-import { BannerPoster } from './banner-poster';
-import { OptionCard } from './option-card';
 import { ProgressButton } from './progress-button';
 
 const OUTCOME_NOTICES = {
@@ -22,12 +20,11 @@ const OUTCOME_NOTICES = {
   },
   unreadable: {
     tone: 'error',
-    message:
-      'Part of your history couldn’t be read, so no file was made. Restart Sundeck and try again.',
+    message: 'Part of your history couldn’t be read. Restart Sundeck and try again.',
   },
   failed: {
     tone: 'error',
-    message: 'The file couldn’t be shared. Check that this phone has free space, then try again.',
+    message: 'The file couldn’t be shared. Free up some space and try again.',
   },
 } as const;
 
@@ -78,10 +75,10 @@ export function ExportScreen(): ReactNode {
           habitCount === 0 ? 'No habits yet' : `${formatCount(habitCount, 'habit')}, from day one`
         }
       />
-      <View role="radiogroup" aria-label="Format" style={styles.options}>
+      <OptionGroup label="Format">
         <OptionCard
           title="Full backup"
-          description="Habits, history, people and goals. Import it on any iPhone or Android phone."
+          description="Habits, history, people and goals. Sundeck imports it on any phone."
           isSelected={format === 'backup'}
           onPress={() => selectFormat('backup')}
         />
@@ -91,7 +88,7 @@ export function ExportScreen(): ReactNode {
           isSelected={format === 'csv'}
           onPress={() => selectFormat('csv')}
         />
-      </View>
+      </OptionGroup>
       {outcome === null && (
         <Notice
           icon="shield"
@@ -101,7 +98,3 @@ export function ExportScreen(): ReactNode {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  options: { gap: SPACING.md },
-});

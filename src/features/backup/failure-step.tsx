@@ -38,7 +38,7 @@ export function FailureStep({ failure, readProgress, onChooseFile }: FailureStep
         message={message}
       />
       <AppText variant="caption" color="textSecondary" isCentered>
-        Nothing on this phone has changed.
+        Nothing on this device has changed.
       </AppText>
     </Screen>
   );

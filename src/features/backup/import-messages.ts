@@ -53,7 +53,7 @@ export const OMISSION_MESSAGES: Record<Omission, { label: string; description: s
 const FILE_MESSAGES = {
   unreadableFile: {
     title: 'The file didn’t open',
-    message: 'If it’s in a cloud drive, download it to this phone and choose it again.',
+    message: 'If it’s in a cloud drive, download it to this device and choose it again.',
   },
   tooLarge: {
     title: 'This file is too large',
@@ -87,7 +87,7 @@ const FILE_MESSAGES = {
   },
   damagedJson: {
     title: 'This backup is damaged',
-    message: 'It was cut short or changed. Copy it to this phone again, or export a new one.',
+    message: 'It was cut short or changed. Copy it to this device again, or export a new one.',
   },
   newerBackup: {
     title: 'Update Sundeck first',

@@ -18,7 +18,7 @@ import { formatWeekdays } from '@/formatting/date-text';
 import { useCalendarPreferences } from '@/hooks/use-calendar-preferences';
 
 const STATUS_TEXTS: Record<HabitPreview['status'], string> = {
-  new: 'New on this phone',
+  new: 'New on this device',
   archived: 'Archived',
   existing: 'Adds to your habit',
 };
@@ -68,6 +68,7 @@ export function PreviewHabitRow({
         onClose={() => setIsEditing(false)}
       >
         <WeekdayForm initialWeekdays={weekdays} onSave={saveWeekdays} />
+        <Button label="Cancel" variant="text" onPress={() => setIsEditing(false)} />
       </Sheet>
     </>
   );

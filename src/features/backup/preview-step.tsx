@@ -1,7 +1,9 @@
+import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState, type ReactNode } from 'react';
 
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
+import { FormExitGuard } from '@/components/ui/form-exit-guard';
 import { playHaptic } from '@/components/ui/haptics';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
@@ -22,7 +24,7 @@ import { PreviewSummary } from './preview-summary';
 import { ProgressButton } from './progress-button';
 
 const READ_ERROR_MESSAGE =
-  'The import stopped, because part of this phone’s history couldn’t be read. Restart Sundeck and import again.';
+  'Part of your history couldn’t be read. Restart Sundeck and import again.';
 const WRITE_ERROR_MESSAGE =
   'The import stopped partway. Free up some space and import again. Nothing is added twice.';
 
@@ -47,6 +49,8 @@ export function PreviewStep({
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const { habits, omissions } = preview;
   const isImporting = progress !== null;
+  // The import cannot be cancelled, and only this screen reports its result.
+  usePreventRemove(isImporting, () => playHaptic('warning'));
 
   async function importContent(): Promise<void> {
     setErrorMessage(null);
@@ -101,7 +105,7 @@ export function PreviewStep({
           )}
           {preview.source === 'backup' && (
             <AppText variant="caption" color="textSecondary">
-              Your name, voice, people and goals come too. Newer edits on this phone stay.
+              Your name, voice, people and goals come too. Newer edits on this device stay.
             </AppText>
           )}
         </Section>
@@ -116,6 +120,10 @@ export function PreviewStep({
         </Section>
       )}
       <Button label="Use another file" variant="text" isDisabled={isImporting} onPress={onCancel} />
+      <FormExitGuard
+        hasChanges={!isImporting && Object.keys(weekdayChoices).length > 0}
+        isFinished={false}
+      />
     </Screen>
   );
 }

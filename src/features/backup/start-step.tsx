@@ -6,8 +6,8 @@ import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
 import { TitleBar } from '@/components/ui/title-bar';
+import { BannerPoster } from '@/features/poster/banner-poster';
 
-import { BannerPoster } from './banner-poster';
 import { SOURCE_NAMES } from './import-messages';
 import { ProgressButton } from './progress-button';
 

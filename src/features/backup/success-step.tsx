@@ -1,6 +1,5 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -16,8 +15,6 @@ import type { ImportResult } from '@/stores/import-actions';
 import { useAppState } from '@/stores/runtime-context';
 import { selectIsOnboarded } from '@/stores/selectors';
 
-const FAN_HEIGHT_RATIO = 0.26;
-
 interface SuccessStepProps {
   preview: ImportPreview;
   result: ImportResult;
@@ -25,7 +22,6 @@ interface SuccessStepProps {
 
 export function SuccessStep({ preview, result }: SuccessStepProps): ReactNode {
   const router = useRouter();
-  const fanHeight = useWindowDimensions().height * FAN_HEIGHT_RATIO;
   const isOnboarded = useAppState(selectIsOnboarded);
   const mustChooseFour = useAppState(selectMustChooseFour);
   const { title, message } = describeResult(result);
@@ -58,9 +54,7 @@ export function SuccessStep({ preview, result }: SuccessStepProps): ReactNode {
   return (
     <Screen footer={renderButtons()}>
       <EmptyState
-        illustration={
-          <PosterFan sceneIds={chooseScenes(preview)} word="All here" height={fanHeight} />
-        }
+        illustration={<PosterFan sceneIds={chooseScenes(preview)} word="All here" />}
         title={title}
         message={message}
       />
@@ -82,7 +76,7 @@ function describeResult({ habitCount, completionCount }: ImportResult): {
   if (additions.length === 0) {
     return {
       title: 'Already up to date',
-      message: 'This phone has every habit and completion in that file.',
+      message: 'This device has every habit and completion in that file.',
     };
   }
   return { title: 'Your history is here', message: `Added ${additions.join(' and ')}.` };

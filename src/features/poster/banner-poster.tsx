@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { SceneId } from '@/domain/scenes';
-import { PosterTile } from '@/features/poster/poster-tile';
+
+import { PosterTile } from './poster-tile';
 
 interface BannerPosterProps {
   sceneId: SceneId;
