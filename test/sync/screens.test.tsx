@@ -145,6 +145,16 @@ describe('Delete all data with sync on', () => {
     expect(getHabitTitles(runtime)).toEqual(['Walk']);
   });
 
+  test('ignores Back while the deletion runs', async () => {
+    const { services } = await openConfirmation();
+    services.sync.latencyMs = 10_000;
+    await pressButton('Delete everywhere');
+
+    await pressButton('Back');
+
+    expect(screen.getByRole('button', { name: 'Deleting…' })).toBeOnTheScreen();
+  });
+
   test('gets Pro back from the store', async () => {
     const runtime = await openConfirmation();
 

@@ -1,12 +1,14 @@
 import { useRouter } from 'expo-router';
-import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useRef, useState, type ReactNode } from 'react';
+import type { ScrollView } from 'react-native';
 
 import { Button } from '@/components/ui/button';
+import { playHaptic } from '@/components/ui/haptics';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { TitleBar } from '@/components/ui/title-bar';
-import { PosterTile } from '@/features/poster/poster-tile';
+import { BannerPoster } from '@/features/poster/banner-poster';
 import { useAppState } from '@/stores/runtime-context';
 import { selectIsPro } from '@/stores/selectors';
 
@@ -19,15 +21,18 @@ export function DeleteDataScreen(): ReactNode {
   const isPro = useAppState(selectIsPro);
   const { isDeleting, failure, startDeletion } = useDataDeletion();
   const [isConfirming, setIsConfirming] = useState(false);
+  const scrollRef = useRef<ScrollView>(null);
+  // The deletion cannot be cancelled, and only this screen reports its failure.
+  usePreventRemove(isDeleting, () => playHaptic('warning'));
 
   async function confirmDeletion(scope: DeletionScope): Promise<void> {
     setIsConfirming(false);
     await startDeletion(scope);
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
   }
 
   const footer = (
     <>
-      {failure && <Notice tone="error" {...failure} />}
       <Button
         label={isDeleting ? 'Deleting…' : 'Delete all data'}
         variant="destructive"
@@ -44,14 +49,11 @@ export function DeleteDataScreen(): ReactNode {
   );
 
   return (
-    <Screen header={<TitleBar title="Delete all data" />} footer={footer}>
-      {!failure && (
-        <PosterTile
-          sceneId="lake"
-          word="Start over"
-          caption="Back to an empty deck."
-          style={styles.poster}
-        />
+    <Screen header={<TitleBar title="Delete all data" />} footer={footer} scrollRef={scrollRef}>
+      {failure ? (
+        <Notice tone="error" {...failure} />
+      ) : (
+        <BannerPoster sceneId="lake" word="Start over" caption="Back to an empty deck" />
       )}
       <DeletionSummary />
       {isPro && (
@@ -69,7 +71,3 @@ export function DeleteDataScreen(): ReactNode {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  poster: { flexGrow: 1, minHeight: 150, maxHeight: 340 },
-});

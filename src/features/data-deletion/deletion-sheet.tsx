@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { ConfirmationSheet } from '@/components/ui/confirmation-sheet';
 import { Sheet } from '@/components/ui/sheet';
+import { isSubscriptionPlan } from '@/domain/entitlement';
 import type { AppState } from '@/stores/app-state';
 import { useAppState, useRuntime } from '@/stores/runtime-context';
 import { selectHasCloudCopy } from '@/stores/sync/sync-selectors';
@@ -16,8 +17,8 @@ interface DeletionSheetProps {
 }
 
 function selectIsSubscribed({ entitlement }: AppState): boolean {
-  if (!entitlement?.active) return false;
-  return entitlement.plan === 'yearly' || entitlement.plan === 'monthly';
+  const plan = entitlement?.active ? entitlement.plan : null;
+  return plan !== null && isSubscriptionPlan(plan);
 }
 
 /** The confirmation. With a cloud copy, it also asks whether that goes too. */

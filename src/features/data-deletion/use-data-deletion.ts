@@ -41,7 +41,7 @@ async function deleteData(runtime: Runtime, scope: DeletionScope): Promise<Delet
   if (problem !== null) {
     return {
       title: `Couldn’t delete your ${sync.cloudName} copy`,
-      message: formatSyncProblem(problem, sync.cloudName),
+      message: `${formatSyncProblem(problem, sync.cloudName)} Your data is still on this device.`,
     };
   }
 
