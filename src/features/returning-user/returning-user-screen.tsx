@@ -1,21 +1,25 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { ConfirmationSheet } from '@/components/ui/confirmation-sheet';
+import { IconButton } from '@/components/ui/icon-button';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Screen } from '@/components/ui/screen';
+import { PosterHero } from '@/features/poster/poster-hero';
+import { useCloseScreen } from '@/hooks/use-close-screen';
 import { useAppState, useRuntime } from '@/stores/runtime-context';
 import { selectIsPro } from '@/stores/selectors';
 
 import { useRestoreSteps } from './use-restore-steps';
-import { WelcomeBackHero } from './welcome-back-hero';
 
 /** "I already use Sundeck". A restored profile ends onboarding, which closes this screen. */
 export function ReturningUserScreen(): ReactNode {
   const router = useRouter();
+  const closeScreen = useCloseScreen();
   const { cloudName } = useRuntime().services.sync;
   const isPro = useAppState(selectIsPro);
   const progress = useAppState((state) => state.syncStatus.progress);
@@ -25,6 +29,17 @@ export function ReturningUserScreen(): ReactNode {
     dismissMessage();
     router.navigate('/import');
   }
+
+  const hero = (
+    <PosterHero
+      sceneId="cabin"
+      word="Welcome back"
+      caption="Pick up where you left off."
+      style={styles.hero}
+    >
+      <IconButton icon="chevronLeft" label="Back" variant="poster" onPress={closeScreen} />
+    </PosterHero>
+  );
 
   const footer = (
     <>
@@ -40,7 +55,7 @@ export function ReturningUserScreen(): ReactNode {
   );
 
   return (
-    <Screen hero={<WelcomeBackHero />} footer={footer}>
+    <Screen hero={hero} footer={footer}>
       <ListGroup>
         {isPro ? (
           <ListRow
@@ -80,3 +95,8 @@ export function ReturningUserScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // The scene takes nearly all free height.
+  hero: { flexGrow: 100, gap: 0 },
+});
