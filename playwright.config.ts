@@ -38,6 +38,7 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testDir: 'e2e/flows' },
     { name: 'screenshots', testDir: 'e2e/screens' },
+    { name: 'profile', testDir: 'e2e/profile' },
   ],
   webServer: previewUrl
     ? undefined
