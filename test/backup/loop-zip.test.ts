@@ -138,3 +138,14 @@ test('refuses a small archive that unpacks above the size limit', () => {
 
   expect(getImportProblem(zip)).toEqual({ code: 'tooLarge' });
 });
+
+test('refuses an entry that is larger than its declared size, instead of cutting it short', () => {
+  const firstRow = '2027-01-07,2\n';
+  const zip = Buffer.from(
+    buildZip({ 'Habits.csv': OLD_HABITS_CSV, '001/Checkmarks.csv': `${firstRow}2027-01-06,2\n` }),
+  );
+  const lastDeclaredSizeOffset = zip.lastIndexOf('PK\x01\x02') + 24;
+  zip.writeUInt32LE(firstRow.length, lastDeclaredSizeOffset);
+
+  expect(getImportProblem(zip)).toEqual({ code: 'damagedZip' });
+});

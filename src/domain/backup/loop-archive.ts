@@ -1,8 +1,6 @@
-import { unzipSync, type UnzipFileFilter, type Unzipped } from 'fflate';
-
 import { decodeText } from './decode-text';
 import { ImportError } from './import-error';
-import { MAX_IMPORT_BYTES } from './import-limits';
+import { unzipFiles } from './unzip-files';
 
 // An archive that was unpacked and packed again can have a parent directory.
 const HABITS_PATTERN = /(?:^|\/)habits\.csv$/i;
@@ -21,13 +19,11 @@ export interface LoopArchive {
 
 /** Unpacks the files of a Loop Habit Tracker export that the import reads. */
 export function unpackLoopArchive(bytes: Uint8Array): LoopArchive {
-  if (getUnpackedByteCount(bytes) > MAX_IMPORT_BYTES) throw new ImportError({ code: 'tooLarge' });
-
-  const files = unzipEntries(
+  const files = unzipFiles(
     bytes,
-    ({ name }) => HABITS_PATTERN.test(name) || CHECKMARKS_PATTERN.test(name),
+    (name) => HABITS_PATTERN.test(name) || CHECKMARKS_PATTERN.test(name),
   );
-  const entries = Object.entries(files).map(([name, data]) => ({ name, text: decodeText(data) }));
+  const entries = files.map(({ name, data }) => ({ name, text: decodeText(data) }));
   const habitsEntry = entries.find((entry) => HABITS_PATTERN.test(entry.name));
   if (!habitsEntry) throw new ImportError({ code: 'notLoopZip' });
 
@@ -37,22 +33,4 @@ export function unpackLoopArchive(bytes: Uint8Array): LoopArchive {
     if (position) checkmarksByPosition.set(Number(position), entry);
   }
   return { habitsEntry, checkmarksByPosition };
-}
-
-/** Reads the sizes that the archive declares. fflate never unpacks more than those. */
-function getUnpackedByteCount(bytes: Uint8Array): number {
-  let byteCount = 0;
-  unzipEntries(bytes, ({ size, originalSize }) => {
-    byteCount += Math.max(size, originalSize);
-    return false;
-  });
-  return byteCount;
-}
-
-function unzipEntries(bytes: Uint8Array, filter: UnzipFileFilter): Unzipped {
-  try {
-    return unzipSync(bytes, { filter });
-  } catch (error) {
-    throw new ImportError({ code: 'damagedZip' }, error);
-  }
 }
