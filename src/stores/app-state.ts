@@ -47,6 +47,8 @@ export interface AppState extends ClockReading, UserState {
   historyRevision: number;
   /** Increases on each return to the foreground, after the clock is read. */
   foregroundCount: number;
+  /** Increases with each Delete all data, which ends an import in progress. */
+  dataDeletionCount: number;
   posture: Posture;
   /** Null until it has been read. */
   notificationPermission: NotificationPermission | null;

@@ -11,19 +11,16 @@ import {
   mergeImportedMonth,
 } from '@/domain/backup/import-merge';
 import { buildImportRecords } from '@/domain/backup/import-records';
-import { findRecord, getDeletedIds } from '@/domain/catalog';
+import { catalogSchema, findRecord, getDeletedIds } from '@/domain/catalog';
 import type { MonthKey } from '@/domain/dates';
 import { mergeCatalogs } from '@/domain/merge';
 import { removeHabitCards, type MonthHistory } from '@/domain/month-history';
-import { weekdayMaskSchema } from '@/domain/records';
 import type { PickedFile } from '@/services/files';
 
 import { getLoadedMonth, loadMonth } from './month-loading';
 import { updateCatalog, updateMonth } from './record-writes';
 import { getEditTime, type Runtime } from './runtime';
 import { createProgressReporter, runProgressTask, type ProgressListener } from './time-slicing';
-
-const weekdayChoicesSchema = v.record(v.string(), weekdayMaskSchema);
 
 /** What the import added to the device. Both counts are 0 when the file was imported before. */
 export interface ImportResult {
@@ -55,11 +52,13 @@ export async function applyImport(
   weekdayChoices: WeekdayChoices = {},
   onProgress?: ProgressListener,
 ): Promise<ImportResult> {
-  v.assert(weekdayChoicesSchema, weekdayChoices);
   const reportProgress = createProgressReporter(runtime.services.clock, onProgress);
-  const localCatalog = runtime.store.getState().catalog;
+  const { catalog: localCatalog, dataDeletionCount } = runtime.store.getState();
   const task = buildImportRecords(content, localCatalog, weekdayChoices, getEditTime(runtime));
   const imported = await runProgressTask(task, () => reportProgress(0));
+  // An invalid record would make the stored catalog unreadable at the next launch.
+  v.assert(catalogSchema, imported.catalog);
+  throwIfDataDeleted(runtime, dataDeletionCount);
 
   // Undo would restore a card from before the import, and a tombstone would purge imported cards.
   runtime.store.setState({ undo: null });
@@ -69,27 +68,35 @@ export async function applyImport(
   const existingIds = importedIds.filter((id) => findRecord(localCatalog.habits, id));
   let completionCount = 0;
   for (const [index, [month, history]] of [...imported.months].entries()) {
-    const { local, merged } = await importMonth(runtime, month, history);
+    await loadMonth(runtime, month);
+    throwIfDataDeleted(runtime, dataDeletionCount);
+    const { local, merged } = importMonth(runtime, month, history);
     completionCount += countCompletions(merged, importedIds) - countCompletions(local, existingIds);
+    await runtime.repository.flush();
     await reportProgress((index + 1) / imported.months.size);
   }
 
+  throwIfDataDeleted(runtime, dataDeletionCount);
   updateCatalog(runtime, (catalog) => mergeCatalogs(catalog, imported.catalog));
   await runtime.repository.flush();
   return { habitCount: importedIds.length - existingIds.length, completionCount };
 }
 
+function throwIfDataDeleted({ store }: Runtime, initialDeletionCount: number): void {
+  if (store.getState().dataDeletionCount !== initialDeletionCount) {
+    throw new Error('All data was deleted during the import');
+  }
+}
+
 /** Stores the merged month, and returns it with the local month that it replaced. */
-async function importMonth(
+function importMonth(
   runtime: Runtime,
   month: MonthKey,
   imported: MonthHistory,
-): Promise<{ local: MonthHistory; merged: MonthHistory }> {
-  await loadMonth(runtime, month);
+): { local: MonthHistory; merged: MonthHistory } {
   const local = getLoadedMonth(runtime, month);
   const deletedIds = getDeletedIds(runtime.store.getState().catalog);
   const merged = mergeImportedMonth(local, removeHabitCards(imported, deletedIds));
   updateMonth(runtime, month, () => merged);
-  await runtime.repository.flush();
   return { local, merged };
 }

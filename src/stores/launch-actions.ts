@@ -52,12 +52,13 @@ export async function refreshClock(runtime: Runtime): Promise<void> {
 /** Removes every record from this device, which returns the app to onboarding. */
 export async function deleteLocalData({ repository, store }: Runtime): Promise<void> {
   const storedMonths = await repository.listStoredMonths();
-  const { months, today, historyRevision } = store.getState();
+  const { months, today, historyRevision, dataDeletionCount } = store.getState();
   repository.removeAll([...new Set([...storedMonths, ...Object.keys(months)])]);
   store.setState({
     ...INITIAL_USER_STATE,
     months: { [getMonthKey(today)]: EMPTY_MONTH },
     historyRevision: historyRevision + 1,
+    dataDeletionCount: dataDeletionCount + 1,
     loadStatus: 'ready',
   });
 }

@@ -25,6 +25,7 @@ export function createRuntime(services: Services): Runtime {
     hasSaveFailed: false,
     historyRevision: 0,
     foregroundCount: 0,
+    dataDeletionCount: 0,
     posture: NO_FOLD_POSTURE,
     notificationPermission: null,
   };

@@ -1,6 +1,7 @@
 import { MAX_IMPORT_BYTES } from '@/domain/backup/import-limits';
 import { UnreadableDataError } from '@/persistence/storage-errors';
-import { getMonthStorageKey } from '@/persistence/storage-schema';
+import { getMonthStorageKey, STORAGE_KEYS } from '@/persistence/storage-schema';
+import { deleteAllData } from '@/stores/data-deletion';
 import { buildBackupText, buildCsvText } from '@/stores/export-actions';
 import { applyImport, readImportFile } from '@/stores/import-actions';
 
@@ -73,6 +74,17 @@ test('does not overwrite an unreadable month', async () => {
   await expect(importFile(runtime, TWO_MONTH_CSV)).rejects.toThrow(UnreadableDataError);
 
   expect(items.get(getMonthStorageKey('2026-12'))).toBe('{"cards":');
+});
+
+test('stops when all data is deleted during the import', async () => {
+  const runtime = await launchRuntime();
+  const { flush } = runtime.repository;
+  jest.spyOn(runtime.repository, 'flush').mockImplementationOnce(() => deleteAllData(runtime));
+
+  await expect(applyImport(runtime, parseFile(TWO_MONTH_CSV))).rejects.toThrow('deleted');
+  await flush();
+
+  expect([...runtime.services.storage.items.keys()]).toEqual([STORAGE_KEYS.schemaVersion]);
 });
 
 test('reports progress after each month when the work is slow', async () => {
