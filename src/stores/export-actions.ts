@@ -1,6 +1,10 @@
 import { serializeBackup, serializeBackupMonth } from '@/domain/backup/backup-format';
 import { getUniqueNames } from '@/domain/backup/habit-names';
-import { serializeCsvRows, SUNDECK_CSV_HEADER } from '@/domain/backup/sundeck-csv';
+import {
+  serializeCsvRows,
+  serializeStatusRow,
+  SUNDECK_CSV_HEADER,
+} from '@/domain/backup/sundeck-csv';
 import { getDeletedIds } from '@/domain/catalog';
 import { getLastDateOfMonth, getMonthKey, listMonthDatesThrough, listMonths } from '@/domain/dates';
 import { removeHabitCards } from '@/domain/month-history';
@@ -56,7 +60,7 @@ export async function buildBackupText(
   return serializeBackup(catalog, monthMembers, today);
 }
 
-/** Returns one row for each due date, grouped by habit in the user's order. */
+/** Returns the rows of each manual habit, in the user's order of habits. */
 export async function buildCsvText(
   runtime: Runtime,
   onProgress?: ProgressListener,
@@ -68,21 +72,24 @@ export async function buildCsvText(
   const firstDate = catalog.scheduleEntries.map((entry) => entry.fromDate).sort()[0] ?? today;
   const months = listMonths(getMonthKey(firstDate), getMonthKey(today));
   const names = getUniqueNames(catalog.habits);
-  const sections = selectHabitSummaries(state).map(({ habit, schedule }) => ({
-    habitId: habit.id,
-    name: names.get(habit.id) ?? habit.title,
-    schedule,
-    monthTexts: [] as string[],
-  }));
+  const sections = selectHabitSummaries(state).flatMap((summary) => {
+    const name = names.get(summary.habit.id);
+    return name === undefined ? [] : [{ name, summary, monthTexts: [] as string[] }];
+  });
 
   for (const [index, month] of months.entries()) {
     const { cards } = await readMonth(runtime, month);
     const dates = listMonthDatesThrough(getLastDateOfMonth(month)).filter((date) => date <= today);
-    for (const { habitId, name, schedule, monthTexts } of sections) {
-      const habitMonth = { schedule, cardsByDay: cards[habitId], dates, openDate };
+    for (const { name, summary, monthTexts } of sections) {
+      const { habit, schedule } = summary;
+      const habitMonth = { schedule, cardsByDay: cards[habit.id], dates, openDate };
       monthTexts.push(serializeCsvRows(name, habitMonth));
     }
     await reportProgress((index + 1) / months.length);
   }
-  return [SUNDECK_CSV_HEADER, ...sections.flatMap((section) => section.monthTexts)].join('');
+  const rowTexts = sections.flatMap(({ name, summary, monthTexts }) => [
+    ...monthTexts,
+    serializeStatusRow(name, summary, today),
+  ]);
+  return [SUNDECK_CSV_HEADER, ...rowTexts].join('');
 }

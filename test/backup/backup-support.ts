@@ -4,13 +4,15 @@ import type { DateOrder } from '@/domain/backup/date-parsing';
 import type { WeekdayChoices } from '@/domain/backup/history-catalog';
 import { parseImportFile } from '@/domain/backup/import-content';
 import { ImportError } from '@/domain/backup/import-error';
+import { buildCsvText } from '@/stores/export-actions';
 import { updateCheckpoint } from '@/stores/history-actions';
 import { applyImport, readImportFile } from '@/stores/import-actions';
 import { selectHabitSummaries } from '@/stores/selectors';
 
+import type { SeedHabit } from '../../dev/scenarios/seed-data';
 import { TEST_DATE } from '../fakes/fake-clock';
 import { buildPickedFile } from '../fakes/fake-files';
-import type { TestRuntime } from '../support/test-runtime';
+import { launchRuntime, type TestRuntime } from '../support/test-runtime';
 
 type FileContent = string | Uint8Array;
 
@@ -31,6 +33,10 @@ export function parseHistory(content: FileContent, dateOrder: DateOrder | null =
 /** Returns the states of the file's first habit by date. */
 export function parseDays(content: FileContent, dateOrder: DateOrder | null = null) {
   return Object.fromEntries(parseHistory(content, dateOrder).habits[0].days);
+}
+
+export async function exportCsv(...habits: SeedHabit[]) {
+  return buildCsvText(await launchRuntime({ habits }));
 }
 
 export function getImportProblem(content: FileContent) {

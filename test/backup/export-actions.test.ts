@@ -4,15 +4,24 @@ import { getMonthStorageKey } from '@/persistence/storage-schema';
 import { closeDay } from '@/stores/deck-actions';
 import { buildCsvText, shareExport } from '@/stores/export-actions';
 
-import { parseHistory } from './backup-support';
-import type { SeedHabit } from '../../dev/scenarios/seed-data';
+import { exportCsv, parseHistory } from './backup-support';
 import { launchRuntime } from '../support/test-runtime';
 
-const INTERPRETED_TITLES = ['=SUM(A1)', '+1 rep', '-5 kg', '@home', '＝A1', "'=1", '16:8', '007'];
-
-async function exportCsv(...habits: SeedHabit[]) {
-  return buildCsvText(await launchRuntime({ habits }));
-}
+const INTERPRETED_TITLES = [
+  '=SUM(A1)',
+  '+1 rep',
+  '-5 kg',
+  '@home',
+  '＝A1',
+  "'=1",
+  '16:8',
+  '007',
+  '5 AM',
+  '$5',
+  '1E+3',
+  'true',
+  'May 5',
+];
 
 function listDataRows(csv: string) {
   return csv.split('\r\n').slice(1, -1);
@@ -34,6 +43,12 @@ describe('the CSV', () => {
       '"Walk",2027-01-07,missed',
       '"Walk",2027-01-08,pending',
     ]);
+  });
+
+  test('ends a habit that is not due today with a row that says why', async () => {
+    const csv = await exportCsv({ title: 'Walk', weekdays: toWeekdayMask([4]), history: 'x' });
+
+    expect(listDataRows(csv)).toEqual(['"Walk",2027-01-07,done', '"Walk",2027-01-08,rest']);
   });
 
   test('marks today as missed once the day is closed', async () => {

@@ -39,10 +39,7 @@ const habitArbitrary: fc.Arbitrary<SeedHabit> = fc.record({
 const seedArbitrary: fc.Arbitrary<SeedData> = fc.record({
   profile: fc.record({ firstName: titleArbitrary }),
   goals: fc.array(titleArbitrary, { maxLength: 2 }),
-  // A CSV ends with its last due date, so one habit is always due today.
-  habits: fc
-    .uniqueArray(habitArbitrary, { maxLength: 6, selector: ({ id }) => id })
-    .map((habits) => [{ title: 'Daily' }, ...habits]),
+  habits: fc.uniqueArray(habitArbitrary, { minLength: 1, maxLength: 7, selector: ({ id }) => id }),
 });
 
 async function transferToNewPhone(seed: SeedData, buildText: typeof buildBackupText) {

@@ -24,11 +24,14 @@ export function reserveUniqueName(name: string, usedKeys: Set<string>): string {
   return uniqueName;
 }
 
-/** Returns each habit's unique name by id. Of habits with equal titles, the oldest has no suffix. */
+/**
+ * Returns each manual habit's unique name by id. Of habits with equal titles, the oldest has no
+ * suffix. A ring habit has no name, because only health data may complete its cards.
+ */
 export function getUniqueNames(habits: Habit[]): Map<string, string> {
   const usedKeys = new Set<string>();
-  const habitsByAge = [...habits].sort(
-    (left, right) => left.createdAt - right.createdAt || compareText(left.id, right.id),
-  );
+  const habitsByAge = habits
+    .filter((habit) => habit.kind === 'manual')
+    .sort((left, right) => left.createdAt - right.createdAt || compareText(left.id, right.id));
   return new Map(habitsByAge.map(({ id, title }) => [id, reserveUniqueName(title, usedKeys)]));
 }

@@ -31,13 +31,13 @@ export function* parseHabitBullCsv(
   }
 
   const readers = { readName, readDate, readState };
-  const namedDays = yield* readDayTable(table.rows, readers, options, omissions);
+  const { namedDays } = yield* readDayTable(table.rows, readers, options, omissions);
   const habits = namedDays.map(({ name, days }) => ({
     name,
     days,
     pastWeekdays: null,
     proposedWeekdays: proposeRegularWeekdays(days),
-    isArchived: false,
+    pauseCause: null,
   }));
   return { source: 'habitBull', habits, omissions };
 }

@@ -37,9 +37,7 @@ export function buildHistoryCatalog(
       .filter(
         (entry) => !hasStarted(localSchedules.get(entry.habitId) ?? EMPTY_SCHEDULE, entry.fromDate),
       ),
-    pausePeriods: matches
-      .filter(({ imported, localHabit }) => imported.isArchived && !localHabit)
-      .map((match) => buildArchivePeriod(match, today)),
+    pausePeriods: matches.flatMap((match) => buildOpenPause(match, today) ?? []),
   };
 }
 
@@ -82,10 +80,17 @@ function buildScheduleEntries(
   }));
 }
 
-function buildArchivePeriod({ habitId, imported }: HabitMatch, today: LocalDate): PausePeriod {
+/** Returns null for an active habit, and for a local one, which keeps its own status. */
+function buildOpenPause(
+  { habitId, imported, localHabit }: HabitMatch,
+  today: LocalDate,
+): PausePeriod | null {
+  const cause = imported.pauseCause;
+  if (cause === null || localHabit) return null;
+
   const fromDate = getDateAfterHistory(imported, today);
-  const id = getPausePeriodId({ habitId, cause: 'archive' }, fromDate);
-  return { id, habitId, fromDate, toDate: null, cause: 'archive', updatedAt: 0 };
+  const id = getPausePeriodId({ habitId, cause }, fromDate);
+  return { id, habitId, fromDate, toDate: null, cause, updatedAt: 0 };
 }
 
 /** Returns the date after the habit's last row, and today at the latest. */

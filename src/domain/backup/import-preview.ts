@@ -61,7 +61,7 @@ function previewBackupHabits({ catalog, months }: Backup, local: Catalog): Habit
 
 function previewMatch({ habitId, imported, localHabit }: HabitMatch): HabitPreview {
   const { title, sceneId } = localHabit ?? buildPoster(imported);
-  const status = getStatus(localHabit, imported.isArchived);
+  const status = getStatus(localHabit, imported.pauseCause === 'archive');
   return {
     id: habitId,
     title,

@@ -14,6 +14,7 @@ const ROWS_PER_STEP = 1000;
 const STATE_PRIORITIES = { missed: 0, skipped: 1, excused: 2, done: 3 };
 
 export type ImportedState = keyof typeof STATE_PRIORITIES;
+export type ImportedPauseCause = 'pause' | 'archive';
 export type ImportedDays = Map<LocalDate, ImportedState>;
 
 export interface NamedDays {
@@ -25,7 +26,8 @@ export interface ImportedHabit extends NamedDays {
   /** The weekdays that were due up to the last of `days`. Null when the file does not tell. */
   pastWeekdays: WeekdayMask | null;
   proposedWeekdays: WeekdayMask;
-  isArchived: boolean;
+  /** Why the habit is inactive after the last of `days`. Null when it is active. */
+  pauseCause: ImportedPauseCause | null;
 }
 
 /** Something in the file, or in its source app, that Sundeck cannot carry over. */
@@ -64,12 +66,15 @@ export function checkHabitCount(habitCount: number): void {
   if (habitCount > MAX_IMPORT_HABIT_COUNT) throw new ImportError({ code: 'tooManyHabits' });
 }
 
-/** Writes each row into its `days`. A completion after today is added to `omissions` instead. */
+/**
+ * Writes each row into its `days`, and returns the date of each `dateText`. A completion after
+ * today is added to `omissions` instead.
+ */
 export function storeDayRows(
   rows: DayRow[],
   { today, dateOrder }: ParseOptions,
   omissions: Set<Omission>,
-): void {
+): Map<string, LocalDate> {
   const datesByText = resolveDates(rows, dateOrder);
   for (const { days, dateText, state } of rows) {
     const date = datesByText.get(dateText);
@@ -79,6 +84,7 @@ export function storeDayRows(
       days.set(date, state);
     }
   }
+  return datesByText;
 }
 
 interface DayRowReaders {
@@ -93,7 +99,7 @@ export function* readDayTable(
   { readName, readDate, readState }: DayRowReaders,
   options: ParseOptions,
   omissions: Set<Omission>,
-): ProgressTask<NamedDays[]> {
+): ProgressTask<{ namedDays: NamedDays[]; datesByText: Map<string, LocalDate> }> {
   const habitsByKey = new Map<string, NamedDays>();
   // Normalizing a name is slow, so it is done once for each spelling.
   const habitsBySpelling = new Map<string, NamedDays>();
@@ -116,8 +122,8 @@ export function* readDayTable(
     const { rowNumber, entryName } = row;
     dayRows.push({ rowNumber, entryName, days, dateText: readDate(row), state: readState(row) });
   }
-  storeDayRows(dayRows, options, omissions);
-  return [...habitsByKey.values()];
+  const datesByText = storeDayRows(dayRows, options, omissions);
+  return { namedDays: [...habitsByKey.values()], datesByText };
 }
 
 export function listCompletionDates(days: ImportedDays): LocalDate[] {

@@ -72,11 +72,12 @@ function parseCheckmarksTable({ name, text }: ArchiveEntry): CsvTable {
 
 function toImportedHabit(habit: LoopHabit, days: ImportedDays): ImportedHabit {
   const { name, isArchived, target, repetitionCount, intervalDayCount } = habit;
+  const pauseCause = isArchived ? 'archive' : null;
   // Loop marks no day as not required when a habit has a weekly or monthly amount.
   if (target && intervalDayCount > 1) {
     const proposedWeekdays = proposeRegularWeekdays(days);
-    return { name, days, isArchived, pastWeekdays: null, proposedWeekdays };
+    return { name, days, pauseCause, pastWeekdays: null, proposedWeekdays };
   }
   const proposedWeekdays = proposeTopWeekdays(days, (7 * repetitionCount) / intervalDayCount);
-  return { name, days, isArchived, pastWeekdays: EVERY_DAY, proposedWeekdays };
+  return { name, days, pauseCause, pastWeekdays: EVERY_DAY, proposedWeekdays };
 }

@@ -1,16 +1,19 @@
 import { BYTE_ORDER_MARK, unparse } from 'papaparse';
 
-import { addDays, getWeekdayIndex, listDates, type LocalDate } from '../dates';
+import { getWeekdayIndex, listDates, type LocalDate } from '../dates';
+import type { HabitSummary } from '../habit-summary';
 import { getDayOutcome } from '../outcomes';
 import type { HabitMonth } from '../progress';
 import { EVERY_DAY, toWeekdayMask, type WeekdayMask } from '../weekdays';
 import { normalizeKeyword, parseCsvTable, type CsvRow } from './csv-table';
+import { getNameKey } from './habit-names';
 import { createCellError } from './import-error';
 import {
   getDateRange,
   readDayTable,
   type ImportedHabit,
   type ImportedHistory,
+  type ImportedPauseCause,
   type ImportedState,
   type NamedDays,
   type Omission,
@@ -24,11 +27,26 @@ export const SUNDECK_CSV_COLUMNS = ['Habit', 'Date', 'State'];
 /** Without the byte-order mark, Excel reads the file in the system's legacy encoding. */
 export const SUNDECK_CSV_HEADER = `${BYTE_ORDER_MARK}${SUNDECK_CSV_COLUMNS.join(',')}\r\n`;
 
+const STATUS_KEYWORDS: Record<HabitSummary['status'], string> = {
+  active: 'rest',
+  paused: 'paused',
+  readOnly: 'paused',
+  archived: 'archived',
+};
+
 const STATES_BY_KEYWORD = new Map<string, ImportedState>([
   ['done', 'done'],
   ['skipped', 'skipped'],
   ['missed', 'missed'],
   ['pending', 'missed'],
+  ['rest', 'excused'],
+  ['paused', 'excused'],
+  ['archived', 'excused'],
+]);
+
+const PAUSE_CAUSES_BY_KEYWORD = new Map<string, ImportedPauseCause>([
+  ['paused', 'pause'],
+  ['archived', 'archive'],
 ]);
 
 /** The number of a habit's latest rows whose weekdays are taken as its current schedule. */
@@ -39,14 +57,31 @@ export function serializeCsvRows(
   name: string,
   { schedule, cardsByDay, dates, openDate }: HabitMonth,
 ): string {
-  // Always quoted, or a spreadsheet that splits on semicolons finds a formula in `a;=1`.
-  const nameCell = unparse([[escapeCellText(name)]], { quotes: true });
+  const nameCell = serializeName(name);
   const rows = dates.map((date, index) => {
     const outcome = getDayOutcome(schedule, cardsByDay?.[index + 1], date, openDate);
     if (outcome === 'unscheduled') return '';
     return `${nameCell},${date},${outcome === 'open' ? 'pending' : outcome}\r\n`;
   });
   return rows.join('');
+}
+
+/**
+ * Returns the last row of a habit that is inactive or not due today, and '' for any other. Without
+ * it, an import would count the dates after the habit's last due date as misses.
+ */
+export function serializeStatusRow(
+  name: string,
+  { status, outcome }: HabitSummary,
+  today: LocalDate,
+): string {
+  if (status === 'active' && outcome !== 'unscheduled') return '';
+  return `${serializeName(name)},${today},${STATUS_KEYWORDS[status]}\r\n`;
+}
+
+/** Always quoted, or a spreadsheet that splits on semicolons finds a formula in `a;=1`. */
+function serializeName(name: string): string {
+  return unparse([[escapeCellText(name)]], { quotes: true });
 }
 
 export function* parseSundeckCsv(
@@ -58,47 +93,68 @@ export function* parseSundeckCsv(
   const readStateCell = table.createCellReader('State');
   const readDate = table.createCellReader('Date');
   const omissions = new Set<Omission>(['habitSettings']);
+  const pauseCausesByRow = new Map<CsvRow, ImportedPauseCause>();
 
   function readName(row: CsvRow): string {
     return unescapeCellText(readNameCell(row));
   }
 
   function readState(row: CsvRow): ImportedState {
-    const state = STATES_BY_KEYWORD.get(normalizeKeyword(readStateCell(row)));
+    const keyword = normalizeKeyword(readStateCell(row));
+    const state = STATES_BY_KEYWORD.get(keyword);
     if (!state) throw createCellError('invalidState', row, readStateCell(row));
+
+    const pauseCause = PAUSE_CAUSES_BY_KEYWORD.get(keyword);
+    if (pauseCause) pauseCausesByRow.set(row, pauseCause);
     return state;
   }
 
   const readers = { readName, readDate, readState };
-  const namedDays = yield* readDayTable(table.rows, readers, options, omissions);
-  const lastDates = namedDays.flatMap(({ days }) => getDateRange(days)?.last ?? []);
-  const lastFileDate = lastDates.sort().at(-1) ?? options.today;
+  const { namedDays, datesByText } = yield* readDayTable(table.rows, readers, options, omissions);
+  const pauseCausesByDayKey = new Map(
+    [...pauseCausesByRow].map(([row, cause]) => [
+      getDayKey(readName(row), datesByText.get(readDate(row))),
+      cause,
+    ]),
+  );
 
   const habits: ImportedHabit[] = [];
   for (const habit of namedDays) {
     yield 1;
-    habits.push(inferSchedule(habit, lastFileDate));
+    const lastDayKey = getDayKey(habit.name, getDateRange(habit.days)?.last);
+    habits.push(inferSchedule(habit, pauseCausesByDayKey.get(lastDayKey) ?? null));
   }
   return { source: 'sundeckCsv', habits, omissions };
 }
 
-/**
- * The file has a row for every due date, so a date without one is excused. A habit without a row
- * in the file's last seven days was archived or paused, and is imported as archived.
- */
-function inferSchedule({ name, days: dueDays }: NamedDays, lastFileDate: LocalDate): ImportedHabit {
-  const range = getDateRange(dueDays);
-  const isArchived = range !== null && addDays(range.last, 7) <= lastFileDate;
-  const dates = range ? listDates(range.first, isArchived ? range.last : lastFileDate) : [];
-  const dueDates = dates.filter((date) => dueDays.has(date));
-  // A history shorter than a week tells nothing about the other weekdays, so they are proposed.
-  const unknownWeekdays = EVERY_DAY ^ getWeekdays(dates.slice(0, 7));
+function getDayKey(name: string, date: LocalDate | undefined): string {
+  return `${getNameKey(name)} ${date}`;
+}
+
+/** The file has a row for every due date, so a date between two of a habit's rows is excused. */
+function inferSchedule(
+  { name, days: listedDays }: NamedDays,
+  pauseCause: ImportedPauseCause | null,
+): ImportedHabit {
+  const range = getDateRange(listedDays);
+  const dates = range ? listDates(range.first, range.last) : [];
+  const days = new Map(dates.map((date) => [date, listedDays.get(date) ?? 'excused']));
+  const dueDates = dates.filter((date) => days.get(date) !== 'excused');
+  if (dueDates.length === 0) {
+    return { name, days, pauseCause, pastWeekdays: null, proposedWeekdays: EVERY_DAY };
+  }
+
+  // Less than a week of active dates tells nothing about the other weekdays, so they are proposed.
+  const activeDateCount = pauseCause
+    ? dates.findLastIndex((date) => days.get(date) !== 'excused') + 1
+    : dates.length;
+  const unknownWeekdays = EVERY_DAY ^ getWeekdays(dates.slice(0, Math.min(activeDateCount, 7)));
   return {
     name,
-    days: new Map(dates.map((date) => [date, dueDays.get(date) ?? 'excused'])),
-    pastWeekdays: range && getWeekdays(dueDates),
+    days,
+    pauseCause,
+    pastWeekdays: getWeekdays(dueDates),
     proposedWeekdays: getWeekdays(dueDates.slice(-RECENT_ROW_COUNT)) | unknownWeekdays,
-    isArchived,
   };
 }
 
