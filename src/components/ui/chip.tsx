@@ -7,6 +7,7 @@ import { useTheme } from '@/hooks/use-theme';
 import { AppText } from './app-text';
 import { Icon } from './icon';
 import type { IconName } from './icon-paths';
+import { getOptionColors } from './option-colors';
 import { Touchable } from './touchable';
 
 interface ChipProps {
@@ -19,9 +20,6 @@ interface ChipProps {
 
 export function Chip({ label, onPress, isSelected, icon }: ChipProps): ReactNode {
   const { colors } = useTheme();
-  const stateStyle = isSelected
-    ? { backgroundColor: colors.accentContainer, borderColor: colors.accent }
-    : { backgroundColor: colors.surface, borderColor: colors.border };
 
   return (
     <Touchable
@@ -29,7 +27,7 @@ export function Chip({ label, onPress, isSelected, icon }: ChipProps): ReactNode
       aria-label={label}
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.chip, stateStyle]}
+      style={[styles.chip, getOptionColors(colors, isSelected)]}
     >
       {icon && <Icon name={icon} size={18} />}
       <AppText variant="label" isCentered style={styles.label}>

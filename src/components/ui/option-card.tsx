@@ -7,6 +7,7 @@ import { useTheme } from '@/hooks/use-theme';
 import { AppText } from './app-text';
 import { ProBadge } from './badge';
 import { CheckIndicator } from './check-indicator';
+import { getOptionColors } from './option-colors';
 import { Touchable } from './touchable';
 
 interface OptionCardProps {
@@ -30,9 +31,6 @@ export function OptionCard({
   onPress,
 }: OptionCardProps): ReactNode {
   const { colors } = useTheme();
-  const stateStyle = isSelected
-    ? { backgroundColor: colors.accentContainer, borderColor: colors.accent }
-    : { backgroundColor: colors.surface, borderColor: colors.border };
 
   return (
     <Touchable
@@ -41,7 +39,7 @@ export function OptionCard({
       aria-checked={isSelected}
       accessibilityHint={isLocked ? `Needs Sundeck Pro. ${description}` : description}
       onPress={onPress}
-      style={[styles.card, stateStyle]}
+      style={[styles.card, getOptionColors(colors, isSelected)]}
     >
       {leading}
       <View style={styles.text}>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { CheckIndicator } from '@/components/ui/check-indicator';
+import { getOptionColors } from '@/components/ui/option-colors';
 import { Touchable } from '@/components/ui/touchable';
 import { RADII, SPACING } from '@/constants/theme';
 import type { Plan, Product } from '@/domain/products';
@@ -30,9 +31,6 @@ export function PlanOption({
 }: PlanOptionProps): ReactNode {
   const { colors } = useTheme();
   const name = PLAN_NAMES[plan];
-  const rowColors = isSelected
-    ? { backgroundColor: colors.accentContainer, borderColor: colors.accent }
-    : { backgroundColor: colors.surface, borderColor: colors.border };
   const skeletonStyle = [styles.skeleton, { backgroundColor: colors.textSecondary }];
 
   return (
@@ -44,7 +42,7 @@ export function PlanOption({
       aria-checked={isSelected}
       disabled={isDisabled}
       onPress={() => onSelect(plan)}
-      style={[styles.row, rowColors]}
+      style={[styles.row, getOptionColors(colors, isSelected)]}
     >
       <CheckIndicator isChecked={isSelected} />
       <View style={styles.text}>

@@ -6,23 +6,20 @@ import { FormExitGuard } from '@/components/ui/form-exit-guard';
 import { Screen } from '@/components/ui/screen';
 import { TextField } from '@/components/ui/text-field';
 import { TitleBar } from '@/components/ui/title-bar';
-import { getTextError, MAX_LENGTHS, nameSchema } from '@/domain/text-fields';
+import { MAX_LENGTHS, nameSchema } from '@/domain/text-fields';
+import { useTextDraft } from '@/hooks/use-text-draft';
 import { updateProfile } from '@/stores/profile-actions';
 import { useAppState, useRuntime } from '@/stores/runtime-context';
 import { selectFirstName } from '@/stores/selectors';
 
 export function NameScreen(): ReactNode {
   const runtime = useRuntime();
-  const savedName = useAppState(selectFirstName);
-  const [firstName, setFirstName] = useState(savedName);
-  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const draft = useTextDraft(nameSchema, useAppState(selectFirstName));
   const [isSaved, setIsSaved] = useState(false);
-  const error = getTextError(nameSchema, firstName);
 
   function saveName(): void {
-    setHasSubmitted(true);
-    if (error) return;
-    updateProfile(runtime, { firstName });
+    if (!draft.validateText()) return;
+    updateProfile(runtime, { firstName: draft.text });
     setIsSaved(true);
   }
 
@@ -31,18 +28,18 @@ export function NameScreen(): ReactNode {
       <AppText color="textSecondary">Your cards greet you by this name.</AppText>
       <TextField
         label="First name"
-        value={firstName}
-        error={hasSubmitted ? error : null}
+        value={draft.text}
+        error={draft.error}
         lengthLimit={MAX_LENGTHS.name}
         autoCapitalize="words"
         autoComplete="given-name"
         autoCorrect={false}
         autoFocus
         returnKeyType="done"
-        onChangeText={setFirstName}
+        onChangeText={draft.setText}
         onSubmitEditing={saveName}
       />
-      <FormExitGuard hasChanges={firstName !== savedName} isFinished={isSaved} />
+      <FormExitGuard hasChanges={draft.hasChanges} isFinished={isSaved} />
     </Screen>
   );
 }
