@@ -3,6 +3,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 
 import { startEffects } from '@/effects/start-effects';
+import { CalendarPreferencesProvider } from '@/hooks/use-calendar-preferences';
 import { ReduceMotionProvider } from '@/hooks/use-reduce-motion';
 import { AppThemeProvider } from '@/hooks/use-theme';
 import { loadStoredData } from '@/stores/launch-actions';
@@ -25,7 +26,9 @@ export function AppProviders({ runtime, children }: AppProvidersProps): ReactNod
     <GestureHandlerRootView>
       <RuntimeContext value={runtime}>
         <AppThemeProvider>
-          <ReduceMotionProvider>{children}</ReduceMotionProvider>
+          <ReduceMotionProvider>
+            <CalendarPreferencesProvider>{children}</CalendarPreferencesProvider>
+          </ReduceMotionProvider>
         </AppThemeProvider>
       </RuntimeContext>
     </GestureHandlerRootView>

@@ -1,6 +1,5 @@
 import { useCalendars } from 'expo-localization';
-
-const MONDAY_INDEX = 1;
+import { createContext, createElement, use, type ReactNode } from 'react';
 
 interface CalendarPreferences {
   /** 0 for Sunday to 6 for Saturday. */
@@ -8,10 +7,20 @@ interface CalendarPreferences {
   uses24HourClock: boolean;
 }
 
-export function useCalendarPreferences(): CalendarPreferences {
+const DEFAULT_PREFERENCES: CalendarPreferences = { firstWeekdayIndex: 1, uses24HourClock: false };
+
+const CalendarPreferencesContext = createContext(DEFAULT_PREFERENCES);
+
+/** Subscribes to the system's calendar settings once for the whole tree. */
+export function CalendarPreferencesProvider({ children }: { children: ReactNode }): ReactNode {
   const [{ firstWeekday, uses24hourClock }] = useCalendars();
-  return {
-    firstWeekdayIndex: firstWeekday ? firstWeekday - 1 : MONDAY_INDEX,
-    uses24HourClock: uses24hourClock ?? false,
+  const preferences = {
+    firstWeekdayIndex: firstWeekday ? firstWeekday - 1 : DEFAULT_PREFERENCES.firstWeekdayIndex,
+    uses24HourClock: uses24hourClock ?? DEFAULT_PREFERENCES.uses24HourClock,
   };
+  return createElement(CalendarPreferencesContext, { value: preferences }, children);
+}
+
+export function useCalendarPreferences(): CalendarPreferences {
+  return use(CalendarPreferencesContext);
 }

@@ -11,13 +11,14 @@ import type { HabitSummary } from '@/domain/habit-summary';
 import type { HabitProgress } from '@/domain/progress';
 import { SceneImage } from '@/features/poster/scene-image';
 import { formatCount } from '@/formatting/count-text';
+import { useDeferredRows } from '@/hooks/use-deferred-rows';
 import { useAppState } from '@/stores/runtime-context';
 import { selectIsPro } from '@/stores/selectors';
 import { selectSummariesByStreak } from '@/stores/trend-selectors';
 
 /** Each habit's current streak. Pro adds the best streak. */
 export function StreakSection(): ReactNode {
-  const summaries = useAppState(selectSummariesByStreak);
+  const summaries = useDeferredRows(useAppState(selectSummariesByStreak));
   if (summaries.length === 0) return null;
 
   return (

@@ -1,5 +1,5 @@
 import { getCompletionPercent, type Completion, type Trend, type TrendBar } from '@/domain/trends';
-import { formatCount } from '@/formatting/count-text';
+import { formatCount, formatNumber } from '@/formatting/count-text';
 import {
   formatMonth,
   formatShortDate,
@@ -19,7 +19,7 @@ export function formatPercent(completion: Completion | null): string {
 
 /** "113 of 120 cards done" */
 export function formatCompletion({ doneCount, dueCount }: Completion): string {
-  return `${doneCount.toLocaleString('en-US')} of ${formatCount(dueCount, 'card')} done`;
+  return `${formatNumber(doneCount)} of ${formatCount(dueCount, 'card')} done`;
 }
 
 /** "January 2027" */
