@@ -7,6 +7,9 @@ import { startTouch } from '../support/touch';
 
 const DRAG_HANDLE_X = 50;
 
+/** A release in motion starts a fling, and Chromium drops the tap that cancels a fling. */
+const REST_DURATION_MS = 200;
+
 async function getCenter(locator: Locator) {
   const box = await locator.boundingBox();
   if (!box) throw new Error(`${locator} is not visible`);
@@ -21,6 +24,7 @@ test('a habit that is dragged to the top becomes the first card', async ({ page 
 
   const touch = await startTouch(page, { x: DRAG_HANDLE_X, y: thirdRow.y });
   await touch.moveTo({ x: DRAG_HANDLE_X, y: firstRow.y });
+  await page.waitForTimeout(REST_DURATION_MS);
   await touch.release();
   await getButton(page, 'Back').tap();
   await page.getByRole('tab', { name: 'Today' }).tap();
