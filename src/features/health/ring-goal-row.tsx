@@ -4,6 +4,7 @@ import { announceMessage } from '@/components/ui/announcements';
 import { IconButton } from '@/components/ui/icon-button';
 import { ListRow } from '@/components/ui/list-row';
 import { RING_GOAL_RANGES, type GoalRingKind } from '@/domain/health/ring-goals';
+import { formatNumber } from '@/formatting/count-text';
 import { setRingGoal } from '@/stores/health-actions';
 import { useAppState, useRuntime } from '@/stores/runtime-context';
 
@@ -26,7 +27,7 @@ export function RingGoalRow({ kind }: { kind: GoalRingKind }): ReactNode {
   return (
     <ListRow
       icon={kind === 'ring_move' ? 'flame' : 'clock'}
-      label={`${goal.toLocaleString('en-US')} ${unit}`}
+      label={`${formatNumber(goal)} ${unit}`}
       description={name}
       trailing={
         <>

@@ -1,5 +1,5 @@
 import { useRouter } from 'expo-router';
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
@@ -11,6 +11,7 @@ import { SPACING } from '@/constants/theme';
 import type { HabitSummary } from '@/domain/habit-summary';
 import { PosterFan } from '@/features/poster/poster-fan';
 import { formatCount } from '@/formatting/count-text';
+import { useDeferredRows } from '@/hooks/use-deferred-rows';
 import { useAppState } from '@/stores/runtime-context';
 import { selectCanAddHabit } from '@/stores/selectors';
 
@@ -19,9 +20,6 @@ import { selectListedSummaries, selectManualSummaries } from '../habit-selectors
 import { ReadOnlyNotice } from '../read-only-notice';
 import { HabitRow } from './habit-row';
 import { ListActions } from './list-actions';
-
-/** Fills the tallest phone. */
-const INITIAL_ROW_COUNT = 8;
 
 export function HabitsScreen(): ReactNode {
   const router = useRouter();
@@ -72,9 +70,8 @@ export function HabitsScreen(): ReactNode {
   );
 }
 
-/** Shows the first rows at once. Later rows and updates render without blocking a swipe or a tap. */
 function HabitRows({ summaries }: { summaries: HabitSummary[] }): ReactNode {
-  const deferredSummaries = useDeferredValue(summaries, summaries.slice(0, INITIAL_ROW_COUNT));
+  const deferredSummaries = useDeferredRows(summaries);
 
   return (
     <View style={styles.rows}>
