@@ -1,10 +1,4 @@
-/** `toLocaleString` would construct a formatter on every call. */
-const NUMBER_FORMAT = new Intl.NumberFormat('en-US');
-
-/** "1,338" */
-export function formatNumber(value: number): string {
-  return NUMBER_FORMAT.format(value);
-}
+import { formatNumber } from '@/domain/format-number';
 
 /** "1 day" or "12 days" */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {

@@ -1,4 +1,5 @@
 import type { LocalDate } from '../dates';
+import { formatNumber } from '../format-number';
 import type { RingKind } from '../records';
 import { canReadMetric, type HealthState } from './health-state';
 import { isRingMet } from './snapshot';
@@ -34,6 +35,6 @@ export function getRingProgress(
   return {
     status: isMet ? 'met' : 'inProgress',
     fraction: Math.min(1, reading.value / reading.goal),
-    label: `${value.toLocaleString('en-US')} of ${goal.toLocaleString('en-US')} ${reading.unit}`,
+    label: `${formatNumber(value)} of ${formatNumber(goal)} ${reading.unit}`,
   };
 }

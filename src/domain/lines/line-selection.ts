@@ -1,4 +1,5 @@
 import { toDayNumber, type LocalDate } from '../dates';
+import { formatNumber } from '../format-number';
 import type { HabitSummary } from '../habit-summary';
 import type { CardKey } from '../month-history';
 import { findLinkedPerson } from '../people';
@@ -90,7 +91,7 @@ function createPersonSlot({ name, relation }: Person, reason?: string): SlotOpti
 }
 
 function formatSteps(stepCount: number): string {
-  return stepCount === 1 ? '1 step' : `${stepCount.toLocaleString('en-US')} steps`;
+  return stepCount === 1 ? '1 step' : `${formatNumber(stepCount)} steps`;
 }
 
 /** Templates rotate by day number from an offset of the habit's own, so consecutive days differ. */

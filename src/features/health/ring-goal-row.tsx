@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { announceMessage } from '@/components/ui/announcements';
 import { IconButton } from '@/components/ui/icon-button';
 import { ListRow } from '@/components/ui/list-row';
+import { formatNumber } from '@/domain/format-number';
 import { RING_GOAL_RANGES, type GoalRingKind } from '@/domain/health/ring-goals';
-import { formatNumber } from '@/formatting/count-text';
 import { setRingGoal } from '@/stores/health-actions';
 import { useAppState, useRuntime } from '@/stores/runtime-context';
 

@@ -1,5 +1,6 @@
+import { formatNumber } from '@/domain/format-number';
 import { getCompletionPercent, type Completion, type Trend, type TrendBar } from '@/domain/trends';
-import { formatCount, formatNumber } from '@/formatting/count-text';
+import { formatCount } from '@/formatting/count-text';
 import {
   formatMonth,
   formatShortDate,
