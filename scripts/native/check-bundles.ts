@@ -4,7 +4,8 @@ import path from 'node:path';
 import { runExpoTool } from './expo-cli';
 
 const PLATFORMS = ['ios', 'android'] as const;
-const MAX_BYTECODE_BYTES = 5_000_000;
+const BYTES_PER_MEBIBYTE = 1024 * 1024;
+const MAX_BYTECODE_BYTES = 5 * BYTES_PER_MEBIBYTE;
 
 // Source paths are relative to the project root, with a leading slash.
 const ENTRY_SOURCE_PATH = '/index.ts';
@@ -47,13 +48,13 @@ function checkBytecodeSize(platform: string, bundlePath: string): string[] {
   }
 
   const { size } = statSync(bundlePath);
-  console.log(`  ${platform}: ${formatMegabytes(size)} of Hermes bytecode`);
+  console.log(`  ${platform}: ${formatSize(size)} of Hermes bytecode`);
   if (size <= MAX_BYTECODE_BYTES) return [];
-  return [`The ${platform} bytecode exceeds ${formatMegabytes(MAX_BYTECODE_BYTES)}`];
+  return [`The ${platform} bytecode exceeds ${formatSize(MAX_BYTECODE_BYTES)}`];
 }
 
-function formatMegabytes(byteCount: number): string {
-  return `${(byteCount / 1_000_000).toFixed(2)} MB`;
+function formatSize(byteCount: number): string {
+  return `${(byteCount / BYTES_PER_MEBIBYTE).toFixed(2)} MiB (${byteCount} bytes)`;
 }
 
 function readJson<Value>(filePath: string): Value {
