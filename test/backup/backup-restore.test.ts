@@ -132,6 +132,18 @@ test('does not restore a Pro gate pause that ended on the day of the export', as
   expect(getSummary(runtime, 'Swim').progress.streak).toBe(0);
 });
 
+test('does not let an open Pro gate pause excuse a local habit’s misses after the export', async () => {
+  const gatePause = { cause: 'proGate', fromDate: '2027-01-05', toDate: null } as const;
+  const swim = { title: 'Swim', history: 'xxxxx---' };
+  const backup = await exportBackup({ habits: [...FOUR_HABITS, { ...swim, pauses: [gatePause] }] });
+  const runtime = await launchRuntime({ isPro: true, habits: [swim] });
+  await moveToDate(runtime, '2027-01-11');
+
+  await importFile(runtime, backup);
+
+  expect(getSummary(runtime, 'Swim').progress.streak).toBe(0);
+});
+
 test('restores the streak of a ring habit', async () => {
   const backup = await exportBackup({
     isPro: true,

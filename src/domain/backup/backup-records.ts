@@ -1,4 +1,5 @@
 import { findRecord, type Catalog } from '../catalog';
+import type { LocalDate } from '../dates';
 import { getNextSortOrder } from '../habits';
 import type { Habit, PausePeriod, Profile } from '../records';
 import type { Backup, RecordSet } from './backup-format';
@@ -9,8 +10,8 @@ export function prepareBackupRecords(backup: Backup, local: Catalog): RecordSet 
     ...backup.catalog,
     profile: findNewerProfile(backup.catalog.profile, local.profile),
     habits: appendNewHabits(backup.catalog.habits, local.habits),
-    pausePeriods: backup.catalog.pausePeriods.filter(
-      (period) => !isObsoleteGatePause(period, backup, local),
+    pausePeriods: backup.catalog.pausePeriods.flatMap(
+      (period) => preparePause(period, backup.exportDate, local) ?? [],
     ),
   };
   return { catalog, months: backup.months };
@@ -34,13 +35,16 @@ function appendNewHabits(imported: Habit[], local: Habit[]): Habit[] {
 }
 
 /**
- * `proGate` pauses are restored, because streaks depend on them. But a device removes one that
- * ends on its first day, which leaves no newer record to win over the open copy in a backup.
+ * `proGate` pauses are restored, because streaks depend on them. For a habit that this device has
+ * tracked since, an open one ends on `exportDate`. Returns null for a pause to leave out.
  */
-function isObsoleteGatePause(period: PausePeriod, backup: Backup, local: Catalog): boolean {
-  return (
-    period.cause === 'proGate' &&
-    period.fromDate === backup.exportDate &&
-    findRecord(local.habits, period.habitId) !== undefined
-  );
+function preparePause(
+  period: PausePeriod,
+  exportDate: LocalDate,
+  local: Catalog,
+): PausePeriod | null {
+  const isOpenGatePause = period.cause === 'proGate' && period.toDate === null;
+  if (!isOpenGatePause || !findRecord(local.habits, period.habitId)) return period;
+  if (findRecord(local.pausePeriods, period.id) || period.fromDate >= exportDate) return null;
+  return { ...period, toDate: exportDate };
 }
