@@ -1,5 +1,6 @@
 import { EMPTY_CATALOG } from '@/domain/catalog';
 import { STORAGE_KEYS } from '@/persistence/storage-schema';
+import { SyncError } from '@/services/sync';
 import { deleteAllData } from '@/stores/data-deletion';
 import { buildBackupText, shareExport } from '@/stores/export-actions';
 import { createHabit } from '@/stores/habit-actions';
@@ -128,6 +129,17 @@ describe('deleting the cloud copy', () => {
     phone.services.sync.failure = 'unreachable';
 
     expect(await deleteCloudCopy(phone)).toBe('unreachable');
+  });
+
+  test('keeps this device’s records when the removal fails after the tombstones', async () => {
+    const { phone } = await launchSyncedDevices(SEED);
+    const error = new SyncError('unreachable', 'Connection lost');
+    jest.spyOn(phone.services.sync, 'removeDocuments').mockRejectedValueOnce(error);
+
+    await deleteCloudCopy(phone);
+    await syncDevices(phone);
+
+    expect(getSummary(phone, 'Walk').progress.streak).toBe(40);
   });
 
   test('leaves the documents of a different account alone', async () => {

@@ -31,7 +31,6 @@ export async function deleteCloudCopy(runtime: Runtime): Promise<SyncProblem | n
     if (accountId !== null && accountId !== signedInId) return 'accountChanged';
 
     await replaceWithTombstones(runtime);
-    disableSync(runtime);
     return null;
   } catch (error) {
     return reportSyncError(runtime, error);
@@ -50,6 +49,8 @@ async function replaceWithTombstones(runtime: Runtime): Promise<void> {
   // No installation has this id, so no upload replaces the tombstones if the removal fails.
   const name = getDocumentName(idGenerator.createId(), CATALOG_PARTITION);
   const content = JSON.stringify(createDeletionCatalog(catalog, clock.getTimestamp()));
+  // After a failure below, a sync run would pull the tombstones and clear this device too.
+  disableSync(runtime);
   await sync.pushDocuments([{ name, content }]);
   await sync.removeDocuments(names);
 }
