@@ -9,7 +9,12 @@ import { getSharedCatalog } from '@/domain/sync/shared-records';
 import { loadMonth } from '../month-loading';
 import { updateCatalog, updateMonth, updateSyncState } from '../record-writes';
 import type { Runtime } from '../runtime';
-import { throwIfInterrupted, TRANSFER_BATCH_SIZE, type SyncRun } from './sync-run';
+import {
+  skipUnreadableMonth,
+  throwIfInterrupted,
+  TRANSFER_BATCH_SIZE,
+  type SyncRun,
+} from './sync-run';
 
 /** Merges the documents of `keys`. A malformed one is left out, and its version is not saved. */
 export async function pullChanges(run: SyncRun, keys: DocumentKey[]): Promise<void> {
@@ -71,8 +76,12 @@ async function pullMonths(run: SyncRun, keys: DocumentKey[]): Promise<void> {
     const incoming = document && parseDocument(monthHistorySchema, document.content);
     if (!incoming) continue;
 
-    await loadMonth(runtime, month);
+    await loadMonth(runtime, month).catch((error: unknown) =>
+      skipUnreadableMonth(run, month, error),
+    );
     throwIfInterrupted(runtime);
+    if (run.unreadableMonths.has(month)) continue;
+
     const deletedIds = getDeletedIds(runtime.store.getState().catalog);
     updateMonth(runtime, month, (history) => mergeMonths(history, incoming, deletedIds), 'cloud');
     validNames.push(name);

@@ -8,7 +8,12 @@ import type { CloudDocument } from '@/services/sync';
 import { readMonth } from '../month-loading';
 import { updateSyncState } from '../record-writes';
 import type { Runtime } from '../runtime';
-import { throwIfInterrupted, TRANSFER_BATCH_SIZE, type SyncRun } from './sync-run';
+import {
+  skipUnreadableMonth,
+  throwIfInterrupted,
+  TRANSFER_BATCH_SIZE,
+  type SyncRun,
+} from './sync-run';
 
 /** Uploads each dirty partition as this installation's own document. */
 export async function pushChanges(run: SyncRun): Promise<void> {
@@ -17,19 +22,26 @@ export async function pushChanges(run: SyncRun): Promise<void> {
     .sort()
     .reverse();
   for (const batch of splitIntoBatches(partitions, TRANSFER_BATCH_SIZE)) {
-    await pushPartitions(run.runtime, batch);
+    await pushPartitions(run, batch);
     run.reportTransferred(batch.length);
   }
 }
 
-async function pushPartitions(runtime: Runtime, partitions: Partition[]): Promise<void> {
+async function pushPartitions(run: SyncRun, partitions: Partition[]): Promise<void> {
+  const { runtime, unreadableMonths } = run;
   const { services, store } = runtime;
   const installationId = await services.sync.getInstallationId();
-  const uploadedEditCounts = store.getState().sync.dirtyPartitions;
+  const editCounts = store.getState().sync.dirtyPartitions;
+  const uploadedEditCounts: Record<Partition, number | undefined> = {};
   const documents: CloudDocument[] = [];
   for (const partition of partitions) {
-    const content = await serializePartition(runtime, partition);
+    const content = await serializePartition(runtime, partition).catch((error: unknown) =>
+      skipUnreadableMonth(run, partition, error),
+    );
     throwIfInterrupted(runtime);
+    if (!content || unreadableMonths.has(partition)) continue;
+
+    uploadedEditCounts[partition] = editCounts[partition];
     documents.push({ name: getDocumentName(installationId, partition), content });
   }
 
@@ -39,8 +51,7 @@ async function pushPartitions(runtime: Runtime, partitions: Partition[]): Promis
   // A partition that was edited during the upload keeps its marker.
   const { dirtyPartitions, mergedVersions } = store.getState().sync;
   const remainingMarkers = Object.entries(dirtyPartitions).filter(
-    ([partition, editCount]) =>
-      !partitions.includes(partition) || editCount !== uploadedEditCounts[partition],
+    ([partition, editCount]) => editCount !== uploadedEditCounts[partition],
   );
   updateSyncState(runtime, {
     dirtyPartitions: Object.fromEntries(remainingMarkers),

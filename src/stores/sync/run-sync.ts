@@ -65,7 +65,9 @@ async function exchangeDocuments(runtime: Runtime): Promise<SyncProblem | null> 
   await pullChanges(run, changedKeys);
 
   // A new id gives the uploads new names, so that a malformed document is not overwritten.
-  const malformedKeys = listUnmergedKeys(runtime, cloudVersions);
+  const malformedKeys = listUnmergedKeys(runtime, cloudVersions).filter(
+    (key) => !run.unreadableMonths.has(key.partition),
+  );
   if (malformedKeys.some((key) => key.installationId === installationId)) {
     await services.sync.resetInstallationId();
   }
@@ -73,6 +75,7 @@ async function exchangeDocuments(runtime: Runtime): Promise<SyncProblem | null> 
 
   throwIfInterrupted(runtime);
   updateSyncState(runtime, { lastSyncedAt: services.clock.getTimestamp() });
+  if (run.unreadableMonths.size > 0) return 'failed';
   if (Object.keys(cloudVersions).some(hasNewerFormat)) return 'newerFormat';
   return malformedKeys.length > 0 ? 'malformedDocument' : null;
 }
@@ -115,6 +118,7 @@ function createSyncRun(
   return {
     runtime,
     cloudVersions,
+    unreadableMonths: new Set(),
     reportTransferred(documentCount) {
       transferredCount += documentCount;
       // An edit during the run can add a partition to the push.

@@ -1,3 +1,5 @@
+import type { MonthKey } from '@/domain/dates';
+import { UnreadableDataError } from '@/persistence/storage-errors';
 import type { DocumentVersions } from '@/services/sync';
 
 import type { Runtime } from '../runtime';
@@ -11,6 +13,8 @@ export interface SyncRun {
   runtime: Runtime;
   /** The cloud's listing at the start of the run. */
   cloudVersions: DocumentVersions;
+  /** The stored months that could not be read. The run neither merges nor uploads them. */
+  unreadableMonths: Set<MonthKey>;
   reportTransferred(documentCount: number): void;
 }
 
@@ -28,4 +32,12 @@ export class SyncInterruptedError extends Error {
 export function throwIfInterrupted({ store }: Runtime): void {
   const state = store.getState();
   if (!selectCanSync(state) || state.sync.needsFullSync) throw new SyncInterruptedError();
+}
+
+/** Lets the run continue without `month`. Rethrows any error but `UnreadableDataError`. */
+export function skipUnreadableMonth(run: SyncRun, month: MonthKey, error: unknown): void {
+  if (!(error instanceof UnreadableDataError)) throw error;
+
+  run.runtime.services.logger.logError(`Sync skips the unreadable month ${month}`, error);
+  run.unreadableMonths.add(month);
 }
