@@ -202,6 +202,13 @@ describe('failures', () => {
     });
   });
 
+  test('reports unreachable when fetch resolves with part of the body, as on Android', async () => {
+    const response = new Response('{"files":', { headers: { 'Content-Length': '12' } });
+    jest.spyOn(globalThis, 'fetch').mockResolvedValueOnce(response);
+
+    await expect(createStore().listDocuments()).rejects.toMatchObject({ code: 'unreachable' });
+  });
+
   test('does not treat a response that is not a listing as an empty cloud', async () => {
     server.scriptedReplies.push({ status: 200, body: '<html>Hotel Wi-Fi</html>' });
 

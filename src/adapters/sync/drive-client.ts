@@ -115,8 +115,9 @@ async function fetchResponse(
       body: body?.text,
       signal: controller.signal,
     });
+    const text = await readWholeBody(response, controller.signal);
     const retryAfterSeconds = Number(response.headers.get('Retry-After')) || 0;
-    return { status: response.status, text: await response.text(), retryAfterSeconds };
+    return { status: response.status, text, retryAfterSeconds };
   } catch (cause) {
     throw new SyncError('unreachable', `Drive request ${method} ${path} got no response`, {
       cause,
@@ -124,6 +125,16 @@ async function fetchResponse(
   } finally {
     clearTimeout(timer);
   }
+}
+
+/** On Android, `text()` resolves with a partial body after an abort or a lost connection. */
+async function readWholeBody(response: Response, signal: AbortSignal): Promise<string> {
+  const text = await response.text();
+  const byteCount = new TextEncoder().encode(text).length;
+  if (signal.aborted || byteCount < Number(response.headers.get('Content-Length'))) {
+    throw new Error(`The response body ended early, after ${byteCount} bytes`);
+  }
+  return text;
 }
 
 function toSyncError({ method, path }: DriveRequest, response: DriveResponse): SyncError {
