@@ -1,3 +1,5 @@
+import assert from 'node:assert/strict';
+
 import { findRecord } from '@/domain/catalog';
 import { addDays, type LocalDate } from '@/domain/dates';
 import { EVERY_DAY } from '@/domain/weekdays';
@@ -142,8 +144,10 @@ export const EDIT_EVENTS: Record<string, SimulationEvent> = {
       if (simulation.backupTexts.length === 0) return;
 
       const previousHabits = runtime.store.getState().catalog.habits;
-      await importBackup(runtime, random.drawItem(simulation.backupTexts));
-      for (const { id } of runtime.store.getState().catalog.habits) {
+      const backupText = random.drawItem(simulation.backupTexts);
+      await importBackup(runtime, backupText);
+      for (const { id } of JSON.parse(backupText).catalog.habits) {
+        assert.ok(findRecord(runtime.store.getState().catalog.habits, id), `${id} is not imported`);
         if (!findRecord(previousHabits, id)) addExpectation(context, id);
       }
     },

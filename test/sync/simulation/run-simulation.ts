@@ -22,6 +22,12 @@ const CRASH_PROBABILITIES = [0, 0.1, 0.4];
 /** The chance that another event happens before a given cloud request. */
 const INTERLEAVING_PROBABILITY = 0.2;
 
+/** An interleaved event can restart a run, whose requests cause further events without bound. */
+const MAX_INTERLEAVING_EVENT_COUNT = 600;
+
+/** The chance that an event within an Undo window is the Undo. */
+const UNDO_PROBABILITY = 0.25;
+
 /** Drives three devices through random events. Rejects with the seed and its events on a failure. */
 export async function runSimulation(seed: number) {
   const random = createRandom(seed);
@@ -51,6 +57,7 @@ async function runSteps(simulation: Simulation) {
   const { random, devices } = simulation;
   for (const { runtime } of devices) {
     runtime.services.sync.beforeRequest = async () => {
+      if (simulation.eventLog.length >= MAX_INTERLEAVING_EVENT_COUNT) return;
       if (random.drawBoolean(INTERLEAVING_PROBABILITY))
         await applyRandomEvent(simulation, random.drawItem(devices));
     };
@@ -71,13 +78,11 @@ async function runSteps(simulation: Simulation) {
 }
 
 async function applyRandomEvent(simulation: Simulation, device: SimulatedDevice) {
-  const { random, eventPool } = simulation;
+  const { random } = simulation;
   const { runtime, isBusy } = device;
   await setDeviceTime(device, ++simulation.time + device.clockSkewMs);
 
-  const eventName = random.drawItem(
-    eventPool.filter((name) => !(isBusy && name in EXCLUSIVE_EVENTS)),
-  );
+  const eventName = drawEventName(simulation, device);
   simulation.eventLog.push(`${device.name} ${eventName}`);
   device.isBusy = true;
   try {
@@ -87,6 +92,11 @@ async function applyRandomEvent(simulation: Simulation, device: SimulatedDevice)
     simulation.editLog.tombstones.push(...runtime.store.getState().catalog.tombstones);
   }
   await device.runtime.repository.flush();
+}
+
+function drawEventName({ random, eventPool }: Simulation, { runtime, isBusy }: SimulatedDevice) {
+  if (runtime.store.getState().undo && random.drawBoolean(UNDO_PROBABILITY)) return 'undoSwipe';
+  return random.drawItem(eventPool.filter((name) => !(isBusy && name in EXCLUSIVE_EVENTS)));
 }
 
 /** Also does what the clock and Undo effects would. The devices are in UTC. */
