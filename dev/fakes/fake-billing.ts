@@ -1,8 +1,9 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
 import type { Entitlement, StoreEntitlement } from '@/domain/entitlement';
 import type { Plan, Product } from '@/domain/products';
 import { BillingError, type Billing } from '@/services/billing';
 import type { KeyValueStorage } from '@/services/key-value-storage';
-import { createStore, type StoreApi } from 'zustand/vanilla';
 
 export const FAKE_CONNECTIONS = ['online', 'offline', 'unresponsive'] as const;
 export const FAKE_PURCHASE_RESULTS = [

@@ -1,6 +1,7 @@
-import { PLANS } from '@/domain/products';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
+
+import { PLANS } from '@/domain/products';
 
 import { PanelActions, PanelOptions, PanelSection } from './panel-controls';
 import { FAKE_CONNECTIONS, FAKE_PURCHASE_RESULTS, type FakeBilling } from '../fakes/fake-billing';

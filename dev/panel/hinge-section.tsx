@@ -1,5 +1,6 @@
-import { AppText } from '@/components/ui/app-text';
 import { useState, type ReactNode } from 'react';
+
+import { AppText } from '@/components/ui/app-text';
 
 import { PanelOptions, PanelSection } from './panel-controls';
 import type { PosturePreset } from '../fakes/fake-hinge';

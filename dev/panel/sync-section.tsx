@@ -1,5 +1,6 @@
-import { CATALOG_PARTITION, getDocumentName } from '@/domain/sync/documents';
 import { useState, type ReactNode } from 'react';
+
+import { CATALOG_PARTITION, getDocumentName } from '@/domain/sync/documents';
 
 import { PanelActions, PanelOptions, PanelSection } from './panel-controls';
 import type { DevServices } from '../dev-services';
