@@ -62,6 +62,12 @@ export async function importFile(
   return result;
 }
 
+export async function launchWithImport(content: FileContent, weekdayChoices?: WeekdayChoices) {
+  const runtime = await launchRuntime();
+  await importFile(runtime, content, weekdayChoices);
+  return runtime;
+}
+
 /** Returns the stored catalog without its tombstones, and every stored month. */
 export async function readStoredRecords({ repository }: TestRuntime) {
   const { tombstones, ...catalog } = await repository.readCatalog();

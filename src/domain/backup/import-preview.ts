@@ -1,7 +1,7 @@
 import { findRecord, type Catalog } from '../catalog';
 import type { LocalDate } from '../dates';
 import { sortHabits } from '../habits';
-import type { Habit } from '../records';
+import type { Habit, PausePeriod } from '../records';
 import { EMPTY_SCHEDULE, groupSchedules } from '../schedule';
 import { getTextLength, MAX_LENGTHS } from '../text-fields';
 import type { WeekdayMask } from '../weekdays';
@@ -14,7 +14,7 @@ import { getDateRange, listCompletionDates, type Omission } from './imported-his
 
 export interface HabitPreview extends Pick<Habit, 'id' | 'title' | 'sceneId'> {
   /** An `existing` habit is already on the device, and only gains history. */
-  status: 'new' | 'archived' | 'existing';
+  status: 'new' | 'paused' | 'archived' | 'existing';
   completionCount: number;
   /** Null when the file has no history for the habit. */
   firstDate: LocalDate | null;
@@ -46,12 +46,12 @@ function previewBackupHabits({ catalog, months }: Backup, local: Catalog): Habit
   const histories = [...months.values()];
   return sortHabits(catalog.habits).map(({ id, title, sceneId }) => {
     const { entries, pauses } = schedules.get(id) ?? EMPTY_SCHEDULE;
-    const isArchived = pauses.some(({ cause, toDate }) => cause === 'archive' && toDate === null);
+    const openCauses = pauses.filter(({ toDate }) => toDate === null).map(({ cause }) => cause);
     return {
       id,
       title,
       sceneId,
-      status: getStatus(findRecord(local.habits, id), isArchived),
+      status: getStatus(findRecord(local.habits, id), openCauses),
       completionCount: histories.reduce((sum, history) => sum + countCompletions(history, [id]), 0),
       firstDate: entries[0]?.fromDate ?? null,
       proposedWeekdays: null,
@@ -61,7 +61,7 @@ function previewBackupHabits({ catalog, months }: Backup, local: Catalog): Habit
 
 function previewMatch({ habitId, imported, localHabit }: HabitMatch): HabitPreview {
   const { title, sceneId } = localHabit ?? buildPoster(imported);
-  const status = getStatus(localHabit, imported.pauseCause === 'archive');
+  const status = getStatus(localHabit, imported.pauseCause ? [imported.pauseCause] : []);
   return {
     id: habitId,
     title,
@@ -73,7 +73,11 @@ function previewMatch({ habitId, imported, localHabit }: HabitMatch): HabitPrevi
   };
 }
 
-function getStatus(localHabit: Habit | undefined, isArchived: boolean): HabitPreview['status'] {
+function getStatus(
+  localHabit: Habit | undefined,
+  openPauseCauses: PausePeriod['cause'][],
+): HabitPreview['status'] {
   if (localHabit) return 'existing';
-  return isArchived ? 'archived' : 'new';
+  if (openPauseCauses.includes('archive')) return 'archived';
+  return openPauseCauses.includes('pause') ? 'paused' : 'new';
 }

@@ -19,6 +19,7 @@ import { useCalendarPreferences } from '@/hooks/use-calendar-preferences';
 
 const STATUS_TEXTS: Record<HabitPreview['status'], string> = {
   new: 'New on this device',
+  paused: 'Paused',
   archived: 'Archived',
   existing: 'Adds to your habit',
 };
