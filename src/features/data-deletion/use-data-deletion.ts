@@ -39,9 +39,10 @@ async function deleteData(runtime: Runtime, scope: DeletionScope): Promise<Delet
   const { logger, sync } = runtime.services;
   const problem = scope === 'deviceAndCloud' ? await deleteCloudCopy(runtime) : null;
   if (problem !== null) {
+    const syncText = runtime.store.getState().sync.syncEnabled ? '' : ' Sync is off.';
     return {
       title: `Couldn’t delete your ${sync.cloudName} copy`,
-      message: `${formatSyncProblem(problem, sync.cloudName)} Your data is still on this device.`,
+      message: `${formatSyncProblem(problem, sync.cloudName)} Your data is still on this device.${syncText}`,
     };
   }
 
