@@ -100,16 +100,37 @@ export const tombstoneSchema = v.object({
   updatedAt: numberSchema,
 });
 
+const CARD_STATES = ['done', 'skipped', 'pending', 'excused'] as const;
+
 /** One habit on one date. Its habit id and date are its keys in a `MonthHistory`. */
-export const dayCardSchema = v.object({
-  state: v.picklist(['pending', 'skipped', 'done', 'excused']),
-  skipCount: numberSchema,
+export interface DayCard {
+  state: (typeof CARD_STATES)[number];
+  skipCount: number;
   /** The time of the latest skip, which orders skipped cards in the deck. */
-  skippedAt: v.nullable(numberSchema),
+  skippedAt: number | null;
   /** Null when the time is unknown, as after a correction or an import. */
-  completedAt: v.nullable(numberSchema),
-  updatedAt: numberSchema,
-});
+  completedAt: number | null;
+  updatedAt: number;
+}
+
+const DAY_CARD_FIELD_COUNT = 5;
+
+function isDayCard(value: unknown): boolean {
+  if (typeof value !== 'object' || value === null) return false;
+
+  const { state, skipCount, skippedAt, completedAt, updatedAt } = value as DayCard;
+  return (
+    CARD_STATES.includes(state) &&
+    Number.isFinite(skipCount) &&
+    (skippedAt === null || Number.isFinite(skippedAt)) &&
+    (completedAt === null || Number.isFinite(completedAt)) &&
+    Number.isFinite(updatedAt) &&
+    Object.keys(value).length === DAY_CARD_FIELD_COUNT
+  );
+}
+
+/** Launch validates a month of cards, and `v.object` would copy each of them. */
+export const dayCardSchema = v.custom<DayCard>(isDayCard, 'Expected a card');
 
 /** Stored only for a date that the user closed or reopened. */
 export const daySchema = v.object({
@@ -125,5 +146,4 @@ export type PausePeriod = v.InferOutput<typeof pausePeriodSchema>;
 export type Person = v.InferOutput<typeof personSchema>;
 export type Goal = v.InferOutput<typeof goalSchema>;
 export type Tombstone = v.InferOutput<typeof tombstoneSchema>;
-export type DayCard = v.InferOutput<typeof dayCardSchema>;
 export type Day = v.InferOutput<typeof daySchema>;

@@ -79,7 +79,7 @@ test('refuses a truncated backup', () => {
 
 test.each([
   ['"sceneId":"cabin"', '"sceneId":"moon"', 'catalog.habits.0.sceneId'],
-  ['"state":"excused"', '"state":7', 'months.2026-12.cards.read.31.state'],
+  ['"state":"excused"', '"state":7', 'months.2026-12.cards.read.31'],
   ['"sortOrder":1', '"sortOrder":1e999', 'catalog.habits.1.sortOrder'],
 ])('names the path when %s becomes %s', (validText, invalidText, path) => {
   const text = VERSION_ONE_TEXT.replace(validText, invalidText);
