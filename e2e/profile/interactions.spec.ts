@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { getMedian } from '../../benchmarks/median';
 import { BENCHMARK_DATE, createWorkload } from '../../benchmarks/workloads';
 import { getButton, openApp } from '../support/app';
 import { dragTopCard } from '../support/deck';
@@ -8,7 +9,7 @@ import { expect, test } from '../support/fixtures';
 // Prints timings and sets no limit on them. It asserts only that each interaction took effect.
 
 const CPU_THROTTLING_RATE = 4;
-const RUN_COUNT = 1;
+const RUN_COUNT = 3;
 const SETTLE_DURATION_MS = 2500;
 
 /** `prepare` returns the function that ends the gesture. `result` is the text that it leads to. */
@@ -137,8 +138,4 @@ async function measureInteraction(page: Page, endGesture) {
     longestTaskMs: Math.max(0, ...getDurations('longtask')),
     longTaskTotalMs: getDurations('longtask').reduce((total, duration) => total + duration, 0),
   };
-}
-
-function getMedian(values: number[]) {
-  return Math.round(values.toSorted((left, right) => left - right)[Math.floor(values.length / 2)]);
 }
