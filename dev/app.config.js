@@ -7,5 +7,5 @@ module.exports = {
   userInterfaceStyle,
   experiments,
   platforms: ['ios', 'android', 'web'],
-  web: { output: 'single' },
+  web: { output: 'single', favicon: require.resolve('../assets/generated/icon.png') },
 };

@@ -7,7 +7,8 @@ export const test = baseTest.extend<{ pageProblems: string[] }>({
       const problems: string[] = [];
       page.on('pageerror', (error) => problems.push(`Uncaught exception: ${error.stack}`));
       page.on('console', (message) => {
-        if (message.type() === 'error') problems.push(`Console error: ${message.text()}`);
+        if (message.type() === 'error')
+          problems.push(`Console error at ${message.location().url}: ${message.text()}`);
       });
       page.on('request', (request) => {
         const url = request.url();
