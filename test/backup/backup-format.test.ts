@@ -5,7 +5,7 @@ import { getImportProblem, importFile } from './backup-support';
 // Frozen: every later release must open this file unchanged.
 import versionOneBackup from './fixtures/backup-version-1.json';
 import { buildHealthState } from '../../dev/scenarios/health-seed';
-import { getSummary, launchRuntime } from '../support/test-runtime';
+import { getStreak, launchRuntime } from '../support/test-runtime';
 
 const VERSION_ONE_TEXT = JSON.stringify(versionOneBackup);
 
@@ -31,7 +31,7 @@ describe('a version 1 backup', () => {
 
     await importFile(runtime, VERSION_ONE_TEXT);
 
-    expect(getSummary(runtime, 'read').progress.streak).toBe(2);
+    expect(getStreak(runtime, 'read')).toBe(2);
   });
 });
 

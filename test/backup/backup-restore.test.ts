@@ -1,14 +1,20 @@
-import { applyCardAction, correctCard, undoCardAction } from '@/stores/deck-actions';
+import { correctCard, undoCardAction } from '@/stores/deck-actions';
 import { buildBackupText } from '@/stores/export-actions';
 import { archiveHabits, deleteHabit } from '@/stores/habit-actions';
 import { purgeDeletedCards } from '@/stores/history-actions';
 import { selectFirstName } from '@/stores/selectors';
 
-import { importFile, listSummaries, listTitles } from './backup-support';
+import { importFile, listSummaries } from './backup-support';
 import { buildHealthState, buildRingHabit } from '../../dev/scenarios/health-seed';
 import type { SeedData } from '../../dev/scenarios/seed-data';
-import { TEST_DATE } from '../fakes/fake-clock';
-import { getSummary, launchRuntime, moveToDate } from '../support/test-runtime';
+import {
+  getHabitTitles,
+  getStreak,
+  getSummary,
+  launchRuntime,
+  moveToDate,
+  skipToday,
+} from '../support/test-runtime';
 
 const FOUR_HABITS = ['Walk', 'Read', 'Train', 'Breathe'].map((title) => ({ title }));
 
@@ -24,7 +30,7 @@ test('restores a habit that was deleted since, with its streak', async () => {
 
   await importFile(runtime, backup);
 
-  expect(getSummary(runtime, 'Walk').progress.streak).toBe(20);
+  expect(getStreak(runtime, 'Walk')).toBe(20);
 });
 
 test('keeps a habit that was deleted on the phone that made the backup', async () => {
@@ -34,7 +40,7 @@ test('keeps a habit that was deleted on the phone that made the backup', async (
 
   await importFile(runtime, await buildBackupText(oldPhone));
 
-  expect(listTitles(runtime)).toEqual(['Walk']);
+  expect(getHabitTitles(runtime)).toEqual(['Walk']);
 });
 
 test('clears the tombstone of every id in the file, for deletions that only the cloud has', async () => {
@@ -61,13 +67,13 @@ test('keeps a completion when the backup has a newer miss', async () => {
 
   await importFile(runtime, await buildBackupText(otherPhone));
 
-  expect(getSummary(runtime, 'Walk').progress.streak).toBe(3);
+  expect(getStreak(runtime, 'Walk')).toBe(3);
 });
 
 test('does not let Undo remove an imported completion', async () => {
   const backup = await exportBackup({ habits: [{ title: 'Walk', todayCard: { state: 'done' } }] });
   const runtime = await launchRuntime({ habits: [{ title: 'Walk' }] });
-  await applyCardAction(runtime, { habitId: 'Walk', date: TEST_DATE, action: 'skip' });
+  await skipToday(runtime, 'Walk');
 
   await importFile(runtime, backup);
   undoCardAction(runtime);
@@ -81,7 +87,7 @@ test('keeps a title that was edited after the backup', async () => {
 
   await importFile(runtime, backup);
 
-  expect(listTitles(runtime)).toEqual(['Hike']);
+  expect(getHabitTitles(runtime)).toEqual(['Hike']);
 });
 
 test('keeps the name from onboarding when neither profile was edited', async () => {
@@ -129,7 +135,7 @@ test('does not restore a Pro gate pause that ended on the day of the export', as
 
   await importFile(runtime, backup);
 
-  expect(getSummary(runtime, 'Swim').progress.streak).toBe(0);
+  expect(getStreak(runtime, 'Swim')).toBe(0);
 });
 
 test('does not let an open Pro gate pause excuse a local habit’s misses after the export', async () => {
@@ -141,7 +147,7 @@ test('does not let an open Pro gate pause excuse a local habit’s misses after 
 
   await importFile(runtime, backup);
 
-  expect(getSummary(runtime, 'Swim').progress.streak).toBe(0);
+  expect(getStreak(runtime, 'Swim')).toBe(0);
 });
 
 test('restores the streak of a ring habit', async () => {
@@ -154,7 +160,7 @@ test('restores the streak of a ring habit', async () => {
 
   await importFile(runtime, backup);
 
-  expect(getSummary(runtime, 'ring_move').progress.streak).toBe(3);
+  expect(getStreak(runtime, 'ring_move')).toBe(3);
 });
 
 test('counts only the habits and completions that the device lacked', async () => {

@@ -3,12 +3,13 @@ import { router } from 'expo-router';
 
 import { toWeekdayMask } from '@/domain/weekdays';
 
-import { listSummaries, listTitles } from './backup-support';
+import { listSummaries } from './backup-support';
 import { buildHabitBullCsv, buildLoopZip, buildSundeckCsv } from './file-builders';
 import versionOneBackup from './fixtures/backup-version-1.json';
 import type { SeedData } from '../../dev/scenarios/seed-data';
 import { buildPickedFile } from '../fakes/fake-files';
 import { pressButton, pressControl, renderApp } from '../support/render-app';
+import { getHabitTitles } from '../support/test-runtime';
 
 const WEEKLY_RUN_ZIP = buildLoopZip({
   Name: 'Run',
@@ -133,7 +134,7 @@ describe('Import', () => {
 
     await pressButton('Import again');
 
-    expect(listTitles(runtime)).toEqual(['Run']);
+    expect(getHabitTitles(runtime)).toEqual(['Run']);
   });
 
   test('says when the file adds nothing', async () => {

@@ -79,7 +79,3 @@ export async function readStoredRecords({ repository }: TestRuntime) {
 export function listSummaries(runtime: TestRuntime) {
   return selectHabitSummaries(runtime.store.getState());
 }
-
-export function listTitles(runtime: TestRuntime) {
-  return listSummaries(runtime).map(({ habit }) => habit.title);
-}

@@ -5,15 +5,15 @@ import { correctCard } from '@/stores/deck-actions';
 import { deleteHabit, updateHabit } from '@/stores/habit-actions';
 import { purgeDeletedCards } from '@/stores/history-actions';
 
-import {
-  importFile,
-  launchWithImport,
-  listSummaries,
-  listTitles,
-  parseFile,
-} from './backup-support';
+import { importFile, launchWithImport, listSummaries, parseFile } from './backup-support';
 import { buildHabitBullCsv, buildLoopZip, buildSundeckCsv } from './file-builders';
-import { getDeckTitles, getSummary, launchRuntime } from '../support/test-runtime';
+import {
+  getDeckTitles,
+  getHabitTitles,
+  getStreak,
+  getSummary,
+  launchRuntime,
+} from '../support/test-runtime';
 
 const LOOP_STRETCH_ID = 'loop-f2d1d657d8a13c5e';
 const HABITBULL_RUN_ID = 'habitBull-ba400ee19b702da8';
@@ -37,7 +37,7 @@ test('derives an id from the source and the name that no release may change', as
 test('a Loop streak continues over an excused day and ends at a day without a row', async () => {
   const runtime = await launchWithImport(STRETCH_ZIP);
 
-  expect(getSummary(runtime, LOOP_STRETCH_ID).progress.streak).toBe(2);
+  expect(getStreak(runtime, LOOP_STRETCH_ID)).toBe(2);
 });
 
 test('the chosen weekdays do not rescore a Loop history', async () => {
@@ -53,7 +53,7 @@ test('the chosen weekdays give a HabitBull history its rest days', async () => {
 
   const runtime = await launchWithImport(csv, { [HABITBULL_RUN_ID]: toWeekdayMask([1, 3]) });
 
-  expect(getSummary(runtime, HABITBULL_RUN_ID).progress.streak).toBe(2);
+  expect(getStreak(runtime, HABITBULL_RUN_ID)).toBe(2);
 });
 
 test('rejects a choice of no weekdays', async () => {
@@ -79,7 +79,7 @@ test('an archived Loop habit stays archived, with the streak of its last day', a
 test('a name above the title limit is truncated', async () => {
   const runtime = await launchWithImport(buildLoopZip({ Name: '🌞'.repeat(41) }));
 
-  expect(listTitles(runtime)).toEqual(['🌞'.repeat(40)]);
+  expect(getHabitTitles(runtime)).toEqual(['🌞'.repeat(40)]);
 });
 
 describe('importing a file again', () => {
@@ -113,7 +113,7 @@ describe('importing a file again', () => {
 
     await importFile(runtime, STRETCH_ZIP);
 
-    expect(getSummary(runtime, LOOP_STRETCH_ID).progress.streak).toBe(0);
+    expect(getStreak(runtime, LOOP_STRETCH_ID)).toBe(0);
   });
 
   test('restores a deleted habit', async () => {
@@ -123,7 +123,7 @@ describe('importing a file again', () => {
 
     await importFile(runtime, STRETCH_ZIP);
 
-    expect(getSummary(runtime, LOOP_STRETCH_ID).progress.streak).toBe(2);
+    expect(getStreak(runtime, LOOP_STRETCH_ID)).toBe(2);
   });
 });
 
@@ -145,7 +145,7 @@ describe('a habit of the same name', () => {
 
     await importFile(runtime, buildSundeckCsv('Walk,2027-01-06,skipped', 'Walk,2027-01-07,missed'));
 
-    expect(getSummary(runtime, 'Walk').progress.streak).toBe(2);
+    expect(getStreak(runtime, 'Walk')).toBe(2);
   });
 });
 

@@ -5,10 +5,10 @@ import { deleteAllData } from '@/stores/data-deletion';
 import { buildBackupText, buildCsvText } from '@/stores/export-actions';
 import { applyImport, readImportFile } from '@/stores/import-actions';
 
-import { importFile, listTitles, parseFile, readStoredRecords } from './backup-support';
+import { importFile, parseFile, readStoredRecords } from './backup-support';
 import { buildSundeckCsv } from './file-builders';
 import { buildPickedFile } from '../fakes/fake-files';
-import { launchRuntime } from '../support/test-runtime';
+import { getHabitTitles, launchRuntime } from '../support/test-runtime';
 
 const TWO_MONTH_CSV = buildSundeckCsv('Walk,2026-11-30,done', 'Walk,2026-12-01,done');
 
@@ -43,7 +43,7 @@ describe.each([
   test('shows no habit with a partial history', async () => {
     const runtime = await interruptImport(await exportThreeMonths(), 4);
 
-    expect(listTitles(runtime)).toEqual([]);
+    expect(getHabitTitles(runtime)).toEqual([]);
   });
 });
 

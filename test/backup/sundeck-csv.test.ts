@@ -1,17 +1,17 @@
 import { listDates } from '@/domain/dates';
 import { EVERY_DAY, toWeekdayMask } from '@/domain/weekdays';
 
-import {
-  exportCsv,
-  importFile,
-  launchWithImport,
-  listSummaries,
-  listTitles,
-} from './backup-support';
+import { exportCsv, importFile, launchWithImport, listSummaries } from './backup-support';
 import { buildSundeckCsv } from './file-builders';
 import { buildRingHabit } from '../../dev/scenarios/health-seed';
 import { TEST_DATE } from '../fakes/fake-clock';
-import { getSummary, launchRuntime, moveToDate, relaunchRuntime } from '../support/test-runtime';
+import {
+  getHabitTitles,
+  getStreak,
+  launchRuntime,
+  moveToDate,
+  relaunchRuntime,
+} from '../support/test-runtime';
 
 describe('a Sundeck CSV', () => {
   test.each([
@@ -76,7 +76,7 @@ describe('a Sundeck CSV', () => {
 
     const runtime = await relaunchRuntime(await launchWithImport(csv));
 
-    expect(listTitles(runtime)).toEqual(['Walk']);
+    expect(getHabitTitles(runtime)).toEqual(['Walk']);
   });
 
   test('gives every day to a habit whose rows are a week of rest days', async () => {
@@ -90,7 +90,7 @@ describe('a Sundeck CSV', () => {
   test('does not turn a ring habit into a manual one', async () => {
     const csv = await exportCsv({ title: 'Walk' }, buildRingHabit('ring_move', { history: 'xx' }));
 
-    expect(listTitles(await launchWithImport(csv))).toEqual(['Walk']);
+    expect(getHabitTitles(await launchWithImport(csv))).toEqual(['Walk']);
   });
 
   test('does not complete a ring card', async () => {
@@ -100,6 +100,6 @@ describe('a Sundeck CSV', () => {
 
     await importFile(runtime, buildSundeckCsv('Move ring,2027-01-07,done'));
 
-    expect(getSummary(runtime, 'ring_move').progress.streak).toBe(0);
+    expect(getStreak(runtime, 'ring_move')).toBe(0);
   });
 });

@@ -4,18 +4,19 @@ import { purchasePlan } from '@/stores/entitlement-actions';
 import { selectActivePlan } from '@/stores/entitlement-selectors';
 import { deleteLocalData } from '@/stores/launch-actions';
 
+import { flushEffects } from '../support/effects';
 import { launchRuntime, type TestRuntime } from '../support/test-runtime';
 
 async function startUpdates(runtime: TestRuntime) {
   jest.useFakeTimers();
   startClockUpdates(runtime);
   const stopUpdates = startEntitlementUpdates(runtime);
-  await jest.advanceTimersByTimeAsync(1);
+  await flushEffects();
   return stopUpdates;
 }
 
 async function getSettledPlan(runtime: TestRuntime) {
-  await jest.advanceTimersByTimeAsync(1);
+  await flushEffects();
   return selectActivePlan(runtime.store.getState());
 }
 

@@ -5,6 +5,7 @@ import { applyReminderResponse } from '@/stores/reminder-actions';
 import { buildHealthState, buildRingHabit } from '../../dev/scenarios/health-seed';
 import type { SeedData } from '../../dev/scenarios/seed-data';
 import { buildCommand, getCompanionState, getUtcTimestamp } from '../companions/support';
+import { flushEffects } from '../support/effects';
 import {
   getStreak,
   getSummary,
@@ -36,7 +37,7 @@ async function launchOnStaleDate(seed: SeedData = { habits: FIVE_HABITS }) {
 
 async function runEffects(runtime: TestRuntime) {
   startEffects(runtime);
-  await jest.advanceTimersByTimeAsync(100);
+  await flushEffects();
 }
 
 describe('for a habit beyond the free limit', () => {
@@ -75,7 +76,7 @@ test('a watch command that wakes the suspended app leaves the watch unlocked', a
 
   runtime.services.clock.setLocalTime(STALE_DATE);
   runtime.services.companions.sendCommand(FIFTH_HABIT_COMMAND);
-  await jest.advanceTimersByTimeAsync(100);
+  await flushEffects();
 
   expect(getCompanionState(runtime).snapshot?.lockNotice).toBeNull();
 });

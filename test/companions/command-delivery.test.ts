@@ -6,10 +6,9 @@ import {
   getCompanionState,
   getUtcTimestamp,
   PRO_SEED,
-  readCard,
   updateCompanions,
 } from './support';
-import { launchRuntime, relaunchRuntime } from '../support/test-runtime';
+import { launchRuntime, readCard, relaunchRuntime } from '../support/test-runtime';
 
 describe('a duplicate command', () => {
   const skip = buildCommand({ action: 'skip' });

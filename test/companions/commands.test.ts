@@ -1,5 +1,5 @@
 import { getMonthStorageKey } from '@/persistence/storage-schema';
-import { applyCardAction, closeDay, correctCard, undoCardAction } from '@/stores/deck-actions';
+import { closeDay, correctCard, undoCardAction } from '@/stores/deck-actions';
 import { deleteHabit } from '@/stores/habit-actions';
 
 import {
@@ -8,12 +8,18 @@ import {
   getCompanionState,
   getUtcTimestamp,
   PRO_SEED,
-  readCard,
   updateCompanions,
 } from './support';
 import { buildHealthState, buildRingHabit } from '../../dev/scenarios/health-seed';
 import { TEST_DATE } from '../fakes/fake-clock';
-import { getDeckTitles, launchRuntime, moveToDate } from '../support/test-runtime';
+import {
+  completeToday,
+  getDeckTitles,
+  launchRuntime,
+  moveToDate,
+  readCard,
+  skipToday,
+} from '../support/test-runtime';
 
 const TOMORROW = '2027-01-09';
 
@@ -94,7 +100,7 @@ describe('a late command', () => {
 
   test('keeps the Undo of a phone swipe on another card', async () => {
     const runtime = await launchRuntime(PRO_SEED);
-    await applyCardAction(runtime, { habitId: 'Read', date: TEST_DATE, action: 'done' });
+    await completeToday(runtime, 'Read');
     await deliverCommands(runtime, buildCommand({ habitId: 'Walk' }));
 
     undoCardAction(runtime);
@@ -104,7 +110,7 @@ describe('a late command', () => {
 
   test('is not reverted by the Undo of a phone skip on the same card', async () => {
     const runtime = await launchRuntime(PRO_SEED);
-    await applyCardAction(runtime, { habitId: 'Walk', date: TEST_DATE, action: 'skip' });
+    await skipToday(runtime, 'Walk');
     await deliverCommands(runtime, buildCommand({ habitId: 'Walk' }));
 
     undoCardAction(runtime);
@@ -165,7 +171,7 @@ describe('a late command', () => {
 
   test('completes a card that the phone skipped in the meantime', async () => {
     const runtime = await launchRuntime(PRO_SEED);
-    await applyCardAction(runtime, { habitId: 'Walk', date: TEST_DATE, action: 'skip' });
+    await skipToday(runtime, 'Walk');
 
     await deliverCommands(runtime, buildCommand({ action: 'done' }));
 
@@ -196,7 +202,7 @@ describe('commands that arrive out of order', () => {
 
   test('count each skip of a batch although the phone skipped another card since', async () => {
     const runtime = await launchRuntime(PRO_SEED);
-    await applyCardAction(runtime, { habitId: 'Read', date: TEST_DATE, action: 'skip' });
+    await skipToday(runtime, 'Read');
 
     await deliverCommands(runtime, skip, {
       ...skip,

@@ -1,5 +1,4 @@
 import { startCompanionUpdates } from '@/effects/companion-updates';
-import { applyCardAction } from '@/stores/deck-actions';
 import { refreshEntitlement } from '@/stores/entitlement-actions';
 import { deleteLocalData } from '@/stores/launch-actions';
 import { updateProfile } from '@/stores/profile-actions';
@@ -7,6 +6,7 @@ import { updateProfile } from '@/stores/profile-actions';
 import { buildCommand, getCompanionState, PRO_SEED } from './support';
 import { TEST_DATE } from '../fakes/fake-clock';
 import {
+  completeToday,
   getDeckTitles,
   launchRuntime,
   moveToDate,
@@ -33,7 +33,7 @@ function getPublishedJson() {
 }
 
 async function completeWalk() {
-  await applyCardAction(runtime, { habitId: 'Walk', date: TEST_DATE, action: 'done' });
+  await completeToday(runtime, 'Walk');
   await jest.runAllTimersAsync();
 }
 

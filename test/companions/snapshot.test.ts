@@ -1,6 +1,6 @@
 import { toWeekdayMask } from '@/domain/weekdays';
 import { buildCompanionSnapshot } from '@/stores/companion-snapshot';
-import { applyCardAction, closeDay } from '@/stores/deck-actions';
+import { closeDay } from '@/stores/deck-actions';
 import { pauseHabits } from '@/stores/habit-actions';
 import { refreshHealth } from '@/stores/health-actions';
 import { selectCardText } from '@/stores/line-selectors';
@@ -8,8 +8,7 @@ import type { Runtime } from '@/stores/runtime';
 
 import { PRO_SEED } from './support';
 import { buildHealthState, buildRingHabit } from '../../dev/scenarios/health-seed';
-import { TEST_DATE } from '../fakes/fake-clock';
-import { launchRuntime, moveToDate } from '../support/test-runtime';
+import { launchRuntime, moveToDate, skipToday } from '../support/test-runtime';
 
 const DONE = { state: 'done' } as const;
 const FRIDAYS = toWeekdayMask([5]);
@@ -53,7 +52,7 @@ describe('the days of a snapshot', () => {
       habits: [{ title: 'Walk' }, { title: 'Read' }, { title: 'Train', weekdays: MONDAYS }],
     });
     pauseHabits(runtime, ['Read'], '2027-01-12');
-    await applyCardAction(runtime, { habitId: 'Walk', date: TEST_DATE, action: 'skip' });
+    await skipToday(runtime, 'Walk');
     closeDay(runtime);
 
     for (const futureDay of getSnapshot(runtime).days.slice(1)) {
@@ -73,7 +72,7 @@ describe('the cards of a snapshot', () => {
   test('are in deck order', async () => {
     const runtime = await launchRuntime(PRO_SEED);
 
-    await applyCardAction(runtime, { habitId: 'Walk', date: TEST_DATE, action: 'skip' });
+    await skipToday(runtime, 'Walk');
 
     expect(getFirstDay(runtime).cards.map(({ habitId }) => habitId)).toEqual(['Read', 'Walk']);
   });

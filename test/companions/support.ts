@@ -1,6 +1,4 @@
 import type { CardCommand } from '@/domain/companions/protocol';
-import { getMonthKey } from '@/domain/dates';
-import { getCard } from '@/domain/month-history';
 import { createCompanionUpdater } from '@/effects/companion-updates';
 
 import { TEST_DATE } from '../fakes/fake-clock';
@@ -40,8 +38,4 @@ export function updateCompanions(runtime: TestRuntime) {
 
 export function getCompanionState(runtime: TestRuntime) {
   return runtime.services.companions.store.getState();
-}
-
-export async function readCard(runtime: TestRuntime, habitId: string, date = TEST_DATE) {
-  return getCard(await runtime.repository.readMonth(getMonthKey(date)), { habitId, date });
 }

@@ -3,6 +3,7 @@ import { applyCardAction, correctCard } from '@/stores/deck-actions';
 import { selectDeck } from '@/stores/selectors';
 
 import { createFakeClock } from '../fakes/fake-clock';
+import { resumeRuntime } from '../support/effects';
 import {
   completeToday,
   getStreak,
@@ -33,8 +34,7 @@ async function advanceTime(runtime, durationMs) {
 
 async function enterForegroundAt(runtime, date, time) {
   runtime.services.clock.setLocalTime(date, time);
-  runtime.services.lifecycle.emitForeground();
-  await jest.advanceTimersByTimeAsync(100);
+  await resumeRuntime(runtime);
 }
 
 function getDeckDate(runtime) {

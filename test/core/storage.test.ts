@@ -5,6 +5,7 @@ import { deleteLocalData, loadStoredData } from '@/stores/launch-actions';
 import { createRuntime } from '@/stores/runtime';
 import { selectIsProgressKnown } from '@/stores/selectors';
 
+import { flushEffects } from '../support/effects';
 import {
   completeToday,
   getStreak,
@@ -123,7 +124,7 @@ describe('a failed write', () => {
     startEffects(runtime);
     runtime.services.storage.remainingWriteCount = 0;
     await completeToday(runtime, 'Walk');
-    await jest.advanceTimersByTimeAsync(100);
+    await flushEffects();
     return runtime;
   }
 

@@ -9,12 +9,6 @@ import { advanceTime, enterForeground, pressButton, renderApp } from '../support
 import { getDeckTitles } from '../support/test-runtime';
 import { createTestServices } from '../support/test-services';
 
-jest.mock('expo-haptics', () => ({
-  ...jest.requireActual('expo-haptics'),
-  selectionAsync: jest.fn(async () => {}),
-  notificationAsync: jest.fn(async () => {}),
-}));
-
 const seed: SeedData = { habits: [{ title: 'Walk', history: 'xx' }, { title: 'Read' }] };
 
 function renderBeforeMidnight() {

@@ -1,22 +1,11 @@
 import { listDates } from '@/domain/dates';
 import { listCatchUpDates } from '@/domain/health/catch-up';
+import { refreshEntitlement } from '@/stores/entitlement-actions';
 import { refreshHealth, setRingGoal } from '@/stores/health-actions';
 import { updateCheckpoint } from '@/stores/history-actions';
-import { saveDeviceValue, updateProGate } from '@/stores/record-writes';
 
 import { launchWithRings } from './launch-with-rings';
-import { getSummary, moveToDate, type TestRuntime } from '../support/test-runtime';
-
-function getMoveStreak(runtime: TestRuntime) {
-  return getSummary(runtime, 'ring_move').progress.streak;
-}
-
-function confirmEntitlement(runtime: TestRuntime) {
-  const lastCheckedAt = runtime.services.clock.getTimestamp();
-  const entitlement = { active: true, plan: 'yearly', expiresAt: null, lastCheckedAt } as const;
-  saveDeviceValue(runtime, 'entitlement', entitlement);
-  updateProGate(runtime);
-}
+import { getStreak, getSummary, moveToDate } from '../support/test-runtime';
 
 test('applies a ring that was met after the last read to its own date only', async () => {
   const runtime = await launchWithRings();
@@ -41,11 +30,11 @@ test('restores a streak of 28 days across a month boundary', async () => {
 
   await moveToDate(runtime, '2027-02-05');
   await refreshHealth(runtime);
-  confirmEntitlement(runtime);
+  await refreshEntitlement(runtime);
   await refreshHealth(runtime);
   await updateCheckpoint(runtime);
 
-  expect(getMoveStreak(runtime)).toBe(28);
+  expect(getStreak(runtime, 'ring_move')).toBe(28);
 });
 
 test('reads at most 30 earlier dates', () => {
@@ -73,7 +62,7 @@ test('counts data that a watch delivers on the next day', async () => {
   runtime.services.health.setActivity({ move: 520 }, '2027-01-08');
   await refreshHealth(runtime);
 
-  expect(getMoveStreak(runtime)).toBe(1);
+  expect(getStreak(runtime, 'ring_move')).toBe(1);
 });
 
 test('retries the same dates after a failed read', async () => {
@@ -87,7 +76,7 @@ test('retries the same dates after a failed read', async () => {
   health.isReadFailing = false;
   await refreshHealth(runtime);
 
-  expect(getMoveStreak(runtime)).toBe(3);
+  expect(getStreak(runtime, 'ring_move')).toBe(3);
 });
 
 test('does not apply a lowered goal to yesterday', async () => {
@@ -100,5 +89,5 @@ test('does not apply a lowered goal to yesterday', async () => {
   await refreshHealth(runtime);
   await refreshHealth(runtime);
 
-  expect(getMoveStreak(runtime)).toBe(0);
+  expect(getStreak(runtime, 'ring_move')).toBe(0);
 });

@@ -1,3 +1,4 @@
+import { MS_PER_MINUTE } from '@/domain/dates';
 import { startClockUpdates } from '@/effects/clock-updates';
 import { startHealthUpdates } from '@/effects/health-updates';
 import { closeDay, reopenDay } from '@/stores/deck-actions';
@@ -5,9 +6,8 @@ import { setRingGoal } from '@/stores/health-actions';
 
 import { launchWithRings } from './launch-with-rings';
 import { buildRingHabit } from '../../dev/scenarios/health-seed';
+import { flushEffects, resumeRuntime } from '../support/effects';
 import { getSummary, launchRuntime, type TestRuntime } from '../support/test-runtime';
-
-const MS_PER_MINUTE = 60_000;
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -15,7 +15,7 @@ afterEach(() => jest.useRealTimers());
 async function startUpdates(runtime: TestRuntime) {
   startClockUpdates(runtime);
   const stopUpdates = startHealthUpdates(runtime);
-  await jest.advanceTimersByTimeAsync(0);
+  await flushEffects();
   return stopUpdates;
 }
 
@@ -32,8 +32,7 @@ test('reads on foreground', async () => {
   const runtime = await launchWithRings();
   await startUpdates(runtime);
 
-  runtime.services.lifecycle.emitForeground();
-  await jest.advanceTimersByTimeAsync(0);
+  await resumeRuntime(runtime);
 
   expect(runtime.services.health.readDates).toHaveLength(2);
 });
@@ -55,7 +54,7 @@ test('completes a met ring when the day is reopened', async () => {
   await startUpdates(runtime);
 
   reopenDay(runtime);
-  await jest.advanceTimersByTimeAsync(0);
+  await flushEffects();
 
   expect(getSummary(runtime, 'ring_move').outcome).toBe('done');
 });
@@ -67,7 +66,7 @@ test('applies a changed goal to today', async () => {
   await startUpdates(runtime);
 
   setRingGoal(runtime, 'ring_move', 350);
-  await jest.advanceTimersByTimeAsync(0);
+  await flushEffects();
 
   expect(getSummary(runtime, 'ring_move').outcome).toBe('done');
 });

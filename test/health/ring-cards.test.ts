@@ -1,10 +1,9 @@
-import { applyCardAction, closeDay, undoCardAction } from '@/stores/deck-actions';
+import { closeDay, undoCardAction } from '@/stores/deck-actions';
 import { refreshHealth } from '@/stores/health-actions';
 import { selectRingProgress } from '@/stores/health-selectors';
 
 import { launchWithRings } from './launch-with-rings';
-import { TEST_DATE } from '../fakes/fake-clock';
-import { getDeckTitles, getSummary, moveToDate } from '../support/test-runtime';
+import { getDeckTitles, getSummary, moveToDate, skipToday } from '../support/test-runtime';
 
 test('completes only the card whose ring is met', async () => {
   const runtime = await launchWithRings(['ring_move', 'ring_exercise']);
@@ -17,7 +16,7 @@ test('completes only the card whose ring is met', async () => {
 
 test('keeps a completion when the preceding skip is undone', async () => {
   const runtime = await launchWithRings();
-  await applyCardAction(runtime, { habitId: 'ring_move', date: TEST_DATE, action: 'skip' });
+  await skipToday(runtime, 'ring_move');
   runtime.services.health.setActivity({ move: 500 });
   await refreshHealth(runtime);
 

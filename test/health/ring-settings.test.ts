@@ -10,7 +10,13 @@ import {
 import { selectCanAddHabit } from '@/stores/selectors';
 
 import { launchWithRings } from './launch-with-rings';
-import { getDeckTitles, getSummary, launchRuntime, moveToDate } from '../support/test-runtime';
+import {
+  getDeckTitles,
+  getStreak,
+  getSummary,
+  launchRuntime,
+  moveToDate,
+} from '../support/test-runtime';
 
 /** More than 7 days after the seeded entitlement was last checked. */
 const GATE_CLOSED_DATE = '2027-01-16';
@@ -77,7 +83,7 @@ test('continues a streak across the days on which its ring was switched off', as
   setRingEnabled(runtime, 'ring_move', true);
   await refreshHealth(runtime);
 
-  expect(getSummary(runtime, 'ring_move').progress.streak).toBe(2);
+  expect(getStreak(runtime, 'ring_move')).toBe(2);
 });
 
 test('leaves steps off for a user who turned them off before enabling rings', async () => {

@@ -1,12 +1,11 @@
 import { getDay } from '@/domain/month-history';
 import { startHingeUpdates } from '@/effects/hinge-updates';
-import { applyCardAction } from '@/stores/deck-actions';
 import { getLoadedMonth } from '@/stores/month-loading';
 import { selectIsDayClosed } from '@/stores/selectors';
 
 import type { SeedHabit } from '../../dev/scenarios/seed-data';
 import { TEST_DATE } from '../fakes/fake-clock';
-import { launchRuntime, moveToDate } from '../support/test-runtime';
+import { completeToday, launchRuntime, moveToDate } from '../support/test-runtime';
 
 const DONE_HABIT: SeedHabit = { title: 'Walk', todayCard: { state: 'done' } };
 
@@ -66,7 +65,7 @@ describe('a fold that is delivered on resume', () => {
     const runtime = await launchOpenPhone([{ title: 'Read' }]);
     const foldedAt = runtime.services.clock.getTimestamp();
     await moveToDate(runtime, TEST_DATE, '18:00');
-    await applyCardAction(runtime, { habitId: 'Read', date: TEST_DATE, action: 'done' });
+    await completeToday(runtime, 'Read');
 
     runtime.services.hinge.emitClose(foldedAt);
 

@@ -1,5 +1,5 @@
 import { toWeekdayMask } from '@/domain/weekdays';
-import { applyCardAction, undoCardAction } from '@/stores/deck-actions';
+import { undoCardAction } from '@/stores/deck-actions';
 import { selectCardText, selectPersonalWord } from '@/stores/line-selectors';
 import { updateProfile } from '@/stores/profile-actions';
 import { saveDeviceValue } from '@/stores/record-writes';
@@ -7,8 +7,7 @@ import type { Runtime } from '@/stores/runtime';
 
 import { NAG_LINES } from './nag-lines';
 import type { SeedHabit } from '../../dev/scenarios/seed-data';
-import { TEST_DATE } from '../fakes/fake-clock';
-import { launchRuntime, relaunchRuntime } from '../support/test-runtime';
+import { completeToday, launchRuntime, relaunchRuntime, skipToday } from '../support/test-runtime';
 
 function launchWithHabit(habit: Partial<SeedHabit> = {}) {
   return launchRuntime({ isPro: true, habits: [{ title: 'Read', ...habit }, { title: 'Walk' }] });
@@ -45,7 +44,7 @@ describe('the skip nag', () => {
     const runtime = await launchWithHabit({ todayCard: { state: 'skipped', skipCount: 2 } });
     const previousText = getCardText(runtime);
 
-    await applyCardAction(runtime, { habitId: 'Read', date: TEST_DATE, action: 'skip' });
+    await skipToday(runtime, 'Read');
     undoCardAction(runtime);
 
     expect(getCardText(runtime)).toEqual(previousText);
@@ -62,7 +61,7 @@ test('the text keeps its identity when another card is swiped', async () => {
   const runtime = await launchWithHabit();
   const previousText = getCardText(runtime);
 
-  await applyCardAction(runtime, { habitId: 'Walk', date: TEST_DATE, action: 'done' });
+  await completeToday(runtime, 'Walk');
 
   expect(getCardText(runtime)).toBe(previousText);
 });

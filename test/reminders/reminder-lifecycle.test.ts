@@ -1,5 +1,4 @@
 import {
-  flushEffects,
   getNotifications,
   launchWithReminders,
   listScheduledIds,
@@ -8,6 +7,7 @@ import {
   WALK,
 } from './reminder-runtime';
 import { createFakeClock, TEST_DATE } from '../fakes/fake-clock';
+import { resumeRuntime } from '../support/effects';
 import { createTestServices } from '../support/test-services';
 
 beforeEach(() => jest.useFakeTimers());
@@ -69,8 +69,7 @@ describe('a return to the foreground', () => {
     const runtime = await launchWithReminders();
 
     runtime.services.clock.setLocalTime(TEST_DATE, '15:03');
-    runtime.services.lifecycle.emitForeground();
-    await flushEffects();
+    await resumeRuntime(runtime);
 
     expect(listScheduledIds(runtime)).toContain(TODAY_ID);
   });

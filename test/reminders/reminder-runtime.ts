@@ -1,19 +1,14 @@
 import { startClockUpdates } from '@/effects/clock-updates';
 import { startReminderUpdates } from '@/effects/reminder-updates';
 import type { NotificationPermission } from '@/services/notifications';
-import { applyCardAction } from '@/stores/deck-actions';
 
 import type { SeedData } from '../../dev/scenarios/seed-data';
-import { TEST_DATE } from '../fakes/fake-clock';
-import { launchRuntime, type TestRuntime } from '../support/test-runtime';
+import { flushEffects, resumeRuntime } from '../support/effects';
+import { completeToday, launchRuntime, type TestRuntime } from '../support/test-runtime';
 import { createTestServices } from '../support/test-services';
 
 export const WALK = { title: 'Walk', reminderTime: '15:00' };
 export const TODAY_ID = 'Walk:2027-01-08';
-
-export function flushEffects() {
-  return jest.advanceTimersByTimeAsync(10);
-}
 
 export async function launchWithReminders({
   seed = { habits: [WALK] } as SeedData,
@@ -28,15 +23,14 @@ export async function launchWithReminders({
   return runtime;
 }
 
-export async function resumeAt({ services }: TestRuntime, date: string, time: string) {
-  services.clock.setLocalTime(date, time);
-  services.notifications.deliverDueNotifications();
-  services.lifecycle.emitForeground();
-  await flushEffects();
+export async function resumeAt(runtime: TestRuntime, date: string, time: string) {
+  runtime.services.clock.setLocalTime(date, time);
+  runtime.services.notifications.deliverDueNotifications();
+  await resumeRuntime(runtime);
 }
 
 export async function completeHabit(runtime: TestRuntime, habitId = 'Walk') {
-  await applyCardAction(runtime, { habitId, date: TEST_DATE, action: 'done' });
+  await completeToday(runtime, habitId);
   await flushEffects();
 }
 

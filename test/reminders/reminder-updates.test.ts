@@ -6,7 +6,6 @@ import { updateProfile } from '@/stores/profile-actions';
 
 import {
   completeHabit,
-  flushEffects,
   getNotifications,
   launchWithReminders,
   listScheduledIds,
@@ -18,6 +17,7 @@ import {
 import { buildHealthState } from '../../dev/scenarios/health-seed';
 import type { SeedData } from '../../dev/scenarios/seed-data';
 import { TEST_DATE } from '../fakes/fake-clock';
+import { flushEffects } from '../support/effects';
 import { getSummary } from '../support/test-runtime';
 
 beforeEach(() => jest.useFakeTimers());

@@ -1,13 +1,15 @@
-import type { LocalDate } from '@/domain/dates';
+import { getMonthKey, type LocalDate } from '@/domain/dates';
+import { getCard } from '@/domain/month-history';
 import { applyCardAction } from '@/stores/deck-actions';
 import { updateCheckpoint } from '@/stores/history-actions';
 import { loadStoredData, refreshClock } from '@/stores/launch-actions';
 import { createRuntime, type Runtime } from '@/stores/runtime';
-import { selectDeck, selectHabitSummary } from '@/stores/selectors';
+import { selectDeck, selectHabitSummaries, selectHabitSummary } from '@/stores/selectors';
 
 import { createTestServices, type TestServices } from './test-services';
 import { loadSeed } from '../../dev/scenarios/load-scenario';
 import type { SeedData } from '../../dev/scenarios/seed-data';
+import { TEST_DATE } from '../fakes/fake-clock';
 
 export type TestRuntime = Runtime & { services: TestServices };
 
@@ -46,6 +48,16 @@ export function getSummary(runtime: Runtime, habitId: string) {
 /** Returns the titles of the unfinished cards, top card first. */
 export function getDeckTitles(runtime: Runtime) {
   return selectDeck(runtime.store.getState()).remaining.map(({ habit }) => habit.title);
+}
+
+/** Returns the title of every habit in `sortOrder`, archived ones included. */
+export function getHabitTitles(runtime: Runtime) {
+  return selectHabitSummaries(runtime.store.getState()).map(({ habit }) => habit.title);
+}
+
+/** Returns the stored card, or undefined when no action has touched it. */
+export async function readCard(runtime: Runtime, habitId: string, date = TEST_DATE) {
+  return getCard(await runtime.repository.readMonth(getMonthKey(date)), { habitId, date });
 }
 
 export function getStreak(runtime: Runtime, habitId: string) {

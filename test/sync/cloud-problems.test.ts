@@ -1,16 +1,9 @@
 import { acceptAccountChange, disableSync } from '@/stores/sync/sync-actions';
 
-import {
-  getHabitTitles,
-  getSyncProblem,
-  launchSyncedDevices,
-  readCard,
-  swipeCard,
-  syncDevices,
-  turnSyncOn,
-} from './support/devices';
+import { getSyncProblem, launchSyncedDevices, syncDevices, turnSyncOn } from './support/devices';
 import { createFakeCloudAccount, writeFakeDocument } from '../../dev/fakes/fake-sync';
 import { writeCloudSeed } from '../../dev/scenarios/cloud-seed';
+import { completeToday, getHabitTitles, readCard } from '../support/test-runtime';
 
 function serializeWalkMonth(state: string) {
   const card = { state, skipCount: 0, skippedAt: null, completedAt: null, updatedAt: 5 };
@@ -56,7 +49,7 @@ describe.each([
   test('is not overwritten, while other changes still sync', async () => {
     const { account, phone, tablet } = await launchWithDocument();
 
-    await swipeCard(phone, 'Walk');
+    await completeToday(phone, 'Walk');
     await syncDevices(phone, tablet);
 
     expect(account.documents.get(name)?.content).toBe(content);
@@ -108,8 +101,8 @@ test('a device still pulls while the cloud storage is full', async () => {
   const { phone, tablet } = await launchSyncedDevices({
     habits: [{ title: 'Walk' }, { title: 'Read' }],
   });
-  await swipeCard(phone, 'Walk');
-  await swipeCard(tablet, 'Read');
+  await completeToday(phone, 'Walk');
+  await completeToday(tablet, 'Read');
   tablet.services.sync.failure = 'storageFull';
 
   await syncDevices(phone, tablet);

@@ -7,7 +7,6 @@ import { createHabit } from '@/stores/habit-actions';
 import { deleteCloudCopy } from '@/stores/sync/delete-cloud-copy';
 
 import {
-  buildHabitInput,
   getCloudText,
   importBackup,
   launchSyncedDevices,
@@ -15,7 +14,8 @@ import {
   turnSyncOn,
 } from './support/devices';
 import type { SeedData } from '../../dev/scenarios/seed-data';
-import { getSummary } from '../support/test-runtime';
+import { buildHabitInput } from '../support/habit-input';
+import { getStreak } from '../support/test-runtime';
 
 const SEED: SeedData = {
   habits: [{ title: 'Walk', history: 'x'.repeat(40) }],
@@ -58,7 +58,7 @@ describe('deleting this device’s data', () => {
     await turnSyncOn(phone);
     await syncDevices(phone);
 
-    expect(getSummary(phone, 'Walk').progress.streak).toBe(40);
+    expect(getStreak(phone, 'Walk')).toBe(40);
   });
 
   test('discards a pull that is in flight', async () => {
@@ -89,7 +89,7 @@ describe('deleting the cloud copy', () => {
 
   test('clears the other device, also of a habit that this device had not pulled', async () => {
     const { phone, tablet } = await launchSyncedDevices(SEED);
-    createHabit(tablet, buildHabitInput('Swim'));
+    createHabit(tablet, buildHabitInput({ title: 'Swim' }));
     await syncDevices(tablet);
 
     await deleteCloudCopy(phone);
@@ -116,7 +116,7 @@ describe('deleting the cloud copy', () => {
       await new Promise(setImmediate);
       return pushDocuments(documents);
     });
-    createHabit(phone, buildHabitInput('Swim'));
+    createHabit(phone, buildHabitInput({ title: 'Swim' }));
 
     await syncDevices(phone);
     await deletion;
@@ -139,7 +139,7 @@ describe('deleting the cloud copy', () => {
     await deleteCloudCopy(phone);
     await syncDevices(phone);
 
-    expect(getSummary(phone, 'Walk').progress.streak).toBe(40);
+    expect(getStreak(phone, 'Walk')).toBe(40);
   });
 
   test('leaves the documents of a different account alone', async () => {
@@ -168,12 +168,12 @@ describe('after exporting, deleting everything with the cloud copy, importing an
   test('the imported habits stay', async () => {
     const { phone } = await deleteAndImport();
 
-    expect(getSummary(phone, 'Walk').progress.streak).toBe(40);
+    expect(getStreak(phone, 'Walk')).toBe(40);
   });
 
   test('the other device gets its purged history back', async () => {
     const { tablet } = await deleteAndImport();
 
-    expect(getSummary(tablet, 'Walk').progress.streak).toBe(40);
+    expect(getStreak(tablet, 'Walk')).toBe(40);
   });
 });

@@ -2,10 +2,11 @@ import { screen } from '@testing-library/react-native';
 
 import { selectIsPro } from '@/stores/selectors';
 
-import { getCloudText, getHabitTitles } from './support/devices';
+import { getCloudText } from './support/devices';
 import { createFakeCloudAccount, type FakeSync } from '../../dev/fakes/fake-sync';
 import { writeCloudSeed } from '../../dev/scenarios/cloud-seed';
 import { enterForeground, pressButton, pressControl, renderApp } from '../support/render-app';
+import { getHabitTitles } from '../support/test-runtime';
 import { createTestServices } from '../support/test-services';
 
 const PRO_SEED = {

@@ -8,18 +8,23 @@ import { runSync } from '@/stores/sync/run-sync';
 import { disableSync, enableSync } from '@/stores/sync/sync-actions';
 
 import {
-  buildHabitInput,
   getCloudText,
-  getHabitTitles,
   launchDevice,
   launchSyncedDevices,
-  readCard,
-  swipeCard,
   syncDevices,
   turnSyncOn,
 } from './support/devices';
 import { createMemoryStorage } from '../fakes/memory-storage';
-import { launchRuntime, relaunchRuntime, type TestRuntime } from '../support/test-runtime';
+import { flushEffects, resumeRuntime } from '../support/effects';
+import { buildHabitInput } from '../support/habit-input';
+import {
+  completeToday,
+  getHabitTitles,
+  launchRuntime,
+  readCard,
+  relaunchRuntime,
+  type TestRuntime,
+} from '../support/test-runtime';
 
 describe('the sync effect', () => {
   beforeEach(() => jest.useFakeTimers());
@@ -28,17 +33,12 @@ describe('the sync effect', () => {
   async function startSyncEffects(device: TestRuntime) {
     for (const startEffect of [startClockUpdates, startUndoExpiry, startCloudSync])
       startEffect(device);
-    await jest.advanceTimersByTimeAsync(100);
+    await flushEffects();
   }
 
   async function completeWalk(device: TestRuntime) {
-    await swipeCard(device, 'Walk');
+    await completeToday(device, 'Walk');
     await jest.advanceTimersByTimeAsync(UNDO_WINDOW_MS + 100);
-  }
-
-  async function enterForeground(device: TestRuntime) {
-    device.services.lifecycle.emitForeground();
-    await jest.advanceTimersByTimeAsync(100);
   }
 
   test('calls no cloud while sync is off, which is the default', async () => {
@@ -46,7 +46,7 @@ describe('the sync effect', () => {
     await startSyncEffects(phone);
 
     await completeWalk(phone);
-    await enterForeground(phone);
+    await resumeRuntime(phone);
 
     expect(phone.services.sync.requestCount).toBe(0);
   });
@@ -78,7 +78,7 @@ describe('the sync effect', () => {
     await completeWalk(phone);
 
     phone.services.sync.failure = null;
-    await enterForeground(phone);
+    await resumeRuntime(phone);
 
     expect(getCloudText(account)).toContain('"done"');
   });
@@ -108,7 +108,7 @@ describe('the cost of one swipe', () => {
       habits: [{ title: 'Walk', history: 'x'.repeat(dayCount) }],
     });
     const pushDocuments = jest.spyOn(phone.services.sync, 'pushDocuments');
-    await swipeCard(phone, 'Walk');
+    await completeToday(phone, 'Walk');
     await syncDevices(phone);
     return pushDocuments.mock.calls.flat(2).map((document) => document.content.length);
   }
@@ -123,7 +123,7 @@ describe('the cost of one swipe', () => {
     const { phone, tablet } = await launchSyncedDevices({
       habits: [{ title: 'Walk', history: 'x'.repeat(400) }],
     });
-    await swipeCard(phone, 'Walk');
+    await completeToday(phone, 'Walk');
     const pullDocuments = jest.spyOn(tablet.services.sync, 'pullDocuments');
     const pushDocuments = jest.spyOn(tablet.services.sync, 'pushDocuments');
 
@@ -137,7 +137,7 @@ describe('the cost of one swipe', () => {
     const phone = await launchRuntime({ isPro: true, habits: [{ title: 'Walk' }] });
     const setItem = jest.spyOn(phone.services.storage, 'setItem');
 
-    await swipeCard(phone, 'Walk');
+    await completeToday(phone, 'Walk');
     await phone.repository.flush();
 
     expect(setItem).toHaveBeenCalledTimes(1);
@@ -148,7 +148,7 @@ describe('a change reaches the other device', () => {
   test('when it was queued offline before a relaunch', async () => {
     const { phone, tablet } = await launchSyncedDevices();
     phone.services.sync.failure = 'unreachable';
-    await swipeCard(phone, 'Walk');
+    await completeToday(phone, 'Walk');
     await syncDevices(phone);
 
     phone.services.sync.failure = null;
@@ -160,7 +160,7 @@ describe('a change reaches the other device', () => {
   test('when it was made while sync was off', async () => {
     const { phone, tablet } = await launchSyncedDevices();
     disableSync(phone);
-    await swipeCard(phone, 'Walk');
+    await completeToday(phone, 'Walk');
 
     await turnSyncOn(phone);
     await syncDevices(phone, tablet);
@@ -172,11 +172,11 @@ describe('a change reaches the other device', () => {
     const { phone, tablet } = await launchSyncedDevices();
     const { pushDocuments } = phone.services.sync;
     jest.spyOn(phone.services.sync, 'pushDocuments').mockImplementationOnce((documents) => {
-      createHabit(phone, buildHabitInput('Swim'));
+      createHabit(phone, buildHabitInput({ title: 'Swim' }));
       return pushDocuments(documents);
     });
 
-    createHabit(phone, buildHabitInput('Read'));
+    createHabit(phone, buildHabitInput({ title: 'Read' }));
     await syncDevices(phone, phone, tablet);
 
     expect(getHabitTitles(tablet)).toEqual(['Walk', 'Read', 'Swim']);
@@ -198,7 +198,7 @@ describe.each([0, 1, 2])('after a crash that allowed %i writes', (writeCount) =>
   test('a swipe is on both devices or on neither', async () => {
     const { phone, tablet } = await launchSyncedDevices();
 
-    const restartedPhone = await crashDuring(phone, () => swipeCard(phone, 'Walk'));
+    const restartedPhone = await crashDuring(phone, () => completeToday(phone, 'Walk'));
     await syncDevices(restartedPhone, tablet);
 
     expect(await readCard(tablet, 'Walk')).toEqual(await readCard(restartedPhone, 'Walk'));
@@ -206,7 +206,7 @@ describe.each([0, 1, 2])('after a crash that allowed %i writes', (writeCount) =>
 
   test('an unfinished pull is repeated', async () => {
     const { phone, tablet } = await launchSyncedDevices();
-    await swipeCard(phone, 'Walk');
+    await completeToday(phone, 'Walk');
     await syncDevices(phone);
 
     const restartedTablet = await crashDuring(tablet, () => runSync(tablet));

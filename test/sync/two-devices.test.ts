@@ -6,35 +6,40 @@ import { createProfile } from '@/stores/profile-actions';
 import { runSync } from '@/stores/sync/run-sync';
 
 import {
-  buildHabitInput,
   getCloudText,
-  getHabitTitles,
   importBackup,
   launchDevice,
   launchSyncedDevices,
-  readCard,
-  swipeCard,
   syncDevices,
   turnSyncOn,
 } from './support/devices';
 import { buildHealthState, buildRingHabit } from '../../dev/scenarios/health-seed';
-import { getSummary, moveToDate } from '../support/test-runtime';
+import { buildHabitInput } from '../support/habit-input';
+import {
+  completeToday,
+  getHabitTitles,
+  getStreak,
+  getSummary,
+  moveToDate,
+  readCard,
+  skipToday,
+} from '../support/test-runtime';
 
 test('a new device gets a streak that spans several months', async () => {
   const { tablet } = await launchSyncedDevices({
     habits: [{ title: 'Walk', history: 'x'.repeat(400) }],
   });
 
-  expect(getSummary(tablet, 'Walk').progress.streak).toBe(400);
+  expect(getStreak(tablet, 'Walk')).toBe(400);
 });
 
 test('a card that a stale second device skips after it was done elsewhere is done on both', async () => {
   const { phone, tablet } = await launchSyncedDevices();
-  await swipeCard(phone, 'Walk');
+  await completeToday(phone, 'Walk');
   await syncDevices(phone);
 
   tablet.services.clock.setLocalTime('2027-01-08', '18:00');
-  await swipeCard(tablet, 'Walk', 'skip');
+  await skipToday(tablet, 'Walk');
   await syncDevices(tablet, phone);
 
   expect(await readCard(phone, 'Walk')).toMatchObject({ state: 'done' });
@@ -49,13 +54,13 @@ test('a correction in an earlier month changes the streak on the other device', 
   await correctCard(phone, { habitId: 'Walk', date: '2026-12-30' }, false);
   await syncDevices(phone, tablet);
 
-  expect(getSummary(tablet, 'Walk').progress.streak).toBe(8);
+  expect(getStreak(tablet, 'Walk')).toBe(8);
 });
 
 test('a rename on one device and a pause on the other both apply', async () => {
   const { phone, tablet } = await launchSyncedDevices();
 
-  updateHabit(phone, 'Walk', buildHabitInput('Long walk'));
+  updateHabit(phone, 'Walk', buildHabitInput({ title: 'Long walk' }));
   pauseHabits(tablet, ['Walk'], null);
   await syncDevices(phone, tablet, phone);
 
@@ -96,7 +101,7 @@ describe('during the Undo window', () => {
   test('the swipe is not uploaded', async () => {
     const { phone, tablet } = await launchSyncedDevices();
 
-    await swipeCard(phone, 'Walk');
+    await completeToday(phone, 'Walk');
     await runSync(phone);
     await syncDevices(tablet);
 
@@ -105,11 +110,11 @@ describe('during the Undo window', () => {
 
   test('a run in progress merges nothing that Undo would then erase', async () => {
     const { phone, tablet } = await launchSyncedDevices();
-    await swipeCard(phone, 'Walk');
+    await completeToday(phone, 'Walk');
     await syncDevices(phone);
     tablet.services.sync.beforeRequest = jest
       .fn()
-      .mockImplementationOnce(() => swipeCard(tablet, 'Walk', 'skip'));
+      .mockImplementationOnce(() => skipToday(tablet, 'Walk'));
 
     await runSync(tablet);
     undoCardAction(tablet);
@@ -124,7 +129,7 @@ describe('a deleted habit', () => {
     const { phone, tablet } = await launchSyncedDevices();
     deleteHabit(phone, 'Walk');
     tablet.services.clock.setLocalTime('2027-01-08', '18:00');
-    updateHabit(tablet, 'Walk', buildHabitInput('Long walk'));
+    updateHabit(tablet, 'Walk', buildHabitInput({ title: 'Long walk' }));
 
     await syncDevices(tablet, phone, tablet);
 
@@ -134,7 +139,7 @@ describe('a deleted habit', () => {
   test('gets back, once imported, a purged completion that the other device still has', async () => {
     const { phone, tablet } = await launchSyncedDevices();
     const backupText = await buildBackupText(phone);
-    await swipeCard(phone, 'Walk');
+    await completeToday(phone, 'Walk');
     await syncDevices(phone, tablet);
     deleteHabit(phone, 'Walk');
     await syncDevices(phone, phone);

@@ -1,15 +1,8 @@
 import { getMonthStorageKey } from '@/persistence/storage-schema';
 import { disableSync } from '@/stores/sync/sync-actions';
 
-import {
-  getSyncProblem,
-  launchSyncedDevices,
-  readCard,
-  swipeCard,
-  syncDevices,
-  turnSyncOn,
-} from './support/devices';
-import { relaunchRuntime } from '../support/test-runtime';
+import { getSyncProblem, launchSyncedDevices, syncDevices, turnSyncOn } from './support/devices';
+import { completeToday, readCard, relaunchRuntime } from '../support/test-runtime';
 
 const DECEMBER_KEY = getMonthStorageKey('2026-12');
 const DECEMBER_DOCUMENT_NAME = 'v1.installation-1.2026-12.json';
@@ -31,7 +24,7 @@ describe('a stored month that is unreadable', () => {
   test('does not stop the other months from syncing', async () => {
     const { phone, tablet } = await launchWithUnreadableDecember();
 
-    await swipeCard(phone, 'Walk');
+    await completeToday(phone, 'Walk');
     await syncDevices(phone, tablet);
 
     expect(await readCard(tablet, 'Walk')).toMatchObject({ state: 'done' });

@@ -1,20 +1,20 @@
 import { getMilestoneId, getRemainingDayCount } from '@/domain/milestones';
-import { applyCardAction, correctCard, undoCardAction } from '@/stores/deck-actions';
+import { correctCard, undoCardAction } from '@/stores/deck-actions';
 import { archiveHabits } from '@/stores/habit-actions';
 import { selectHabitSummaries } from '@/stores/selectors';
 import { selectMilestones, selectTodayMilestone } from '@/stores/trend-selectors';
 
 import { TEST_DATE } from '../fakes/fake-clock';
-import { launchRuntime, type TestRuntime } from '../support/test-runtime';
+import { completeToday, launchRuntime, type TestRuntime } from '../support/test-runtime';
 
 function launchWithHistories(historyByTitle: Record<string, string>) {
   const habits = Object.entries(historyByTitle).map(([title, history]) => ({ title, history }));
   return launchRuntime({ habits });
 }
 
-function completeHabit(runtime: TestRuntime, habitId: string) {
+function completeOneSecondLater(runtime: TestRuntime, habitId: string) {
   runtime.services.clock.timestamp += 1000;
-  return applyCardAction(runtime, { habitId, date: TEST_DATE, action: 'done' });
+  return completeToday(runtime, habitId);
 }
 
 test('lists the milestones of all habits, newest first', async () => {
@@ -37,7 +37,7 @@ test('keeps a milestone after its streak ends', async () => {
 
 test('retracts a milestone on Undo', async () => {
   const runtime = await launchWithHistories({ Walk: 'xxxxxx' });
-  await completeHabit(runtime, 'Walk');
+  await completeOneSecondLater(runtime, 'Walk');
 
   undoCardAction(runtime);
 
@@ -47,8 +47,8 @@ test('retracts a milestone on Undo', async () => {
 test('celebrates the later of two milestones of today', async () => {
   const runtime = await launchWithHistories({ Walk: 'xxxxxx', Read: 'xxxxxx' });
 
-  await completeHabit(runtime, 'Walk');
-  await completeHabit(runtime, 'Read');
+  await completeOneSecondLater(runtime, 'Walk');
+  await completeOneSecondLater(runtime, 'Read');
 
   expect(selectTodayMilestone(runtime.store.getState())?.habit.id).toBe('Read');
 });
@@ -56,7 +56,7 @@ test('celebrates the later of two milestones of today', async () => {
 test('celebrates nothing on the day after a milestone', async () => {
   const runtime = await launchWithHistories({ Walk: 'xxxxxxx' });
 
-  await completeHabit(runtime, 'Walk');
+  await completeOneSecondLater(runtime, 'Walk');
 
   expect(selectTodayMilestone(runtime.store.getState())).toBeNull();
 });

@@ -1,14 +1,14 @@
 import { getMonthKey } from '@/domain/dates';
 import { getCompletionPercent, type TrendDayCount } from '@/domain/trends';
 import { toWeekdayMask } from '@/domain/weekdays';
-import { applyCardAction, closeDay, correctCard } from '@/stores/deck-actions';
+import { closeDay, correctCard } from '@/stores/deck-actions';
 import { archiveHabits, deleteHabit } from '@/stores/habit-actions';
 import { loadMonthRange } from '@/stores/trend-actions';
 import { getFirstTrendMonth, selectHabitCompletion, selectTrend } from '@/stores/trend-selectors';
 
 import type { SeedHabit } from '../../dev/scenarios/seed-data';
 import { TEST_DATE } from '../fakes/fake-clock';
-import { launchRuntime, type TestRuntime } from '../support/test-runtime';
+import { completeToday, launchRuntime, type TestRuntime } from '../support/test-runtime';
 
 function launchWithHabits(...habits: SeedHabit[]) {
   return launchRuntime({ isPro: true, habits });
@@ -33,7 +33,7 @@ test('counts skipped and untouched days as due, and excused days as not due', as
 
 test('shows the open cards in the bar of today but leaves them out of the total', async () => {
   const runtime = await launchWithHabits({ title: 'Walk' }, { title: 'Read' });
-  await applyCardAction(runtime, { habitId: 'Walk', date: TEST_DATE, action: 'done' });
+  await completeToday(runtime, 'Walk');
 
   const { bars, total } = await loadTrend(runtime);
 

@@ -22,8 +22,9 @@ import { createProfile, updateProfile } from '@/stores/profile-actions';
 import { buildExpectation } from './expectations';
 import type { Random } from './random';
 import type { SimulatedDevice, Simulation } from './simulation-state';
-import type { TestRuntime } from '../../support/test-runtime';
-import { buildHabitInput, importBackup, readCard, swipeCard } from '../support/devices';
+import { buildHabitInput } from '../../support/habit-input';
+import { completeToday, readCard, skipToday, type TestRuntime } from '../../support/test-runtime';
+import { importBackup } from '../support/devices';
 
 export interface EventContext {
   simulation: Simulation;
@@ -66,10 +67,10 @@ function addExpectation(
 export const EDIT_EVENTS: Record<string, SimulationEvent> = {
   completeCard: buildHabitEvent(14, async (context, habitId) => {
     const { today } = context.runtime.store.getState();
-    if ((await swipeCard(context.runtime, habitId)) === 'applied')
+    if ((await completeToday(context.runtime, habitId)) === 'applied')
       addExpectation(context, habitId, today);
   }),
-  skipCard: buildHabitEvent(10, ({ runtime }, habitId) => swipeCard(runtime, habitId, 'skip')),
+  skipCard: buildHabitEvent(10, ({ runtime }, habitId) => skipToday(runtime, habitId)),
   undoSwipe: {
     weight: 5,
     apply({ device, runtime }) {
@@ -97,13 +98,17 @@ export const EDIT_EVENTS: Record<string, SimulationEvent> = {
   createHabit: {
     weight: 4,
     apply(context) {
-      const habitId = createHabit(context.runtime, buildHabitInput('New habit'));
+      const habitId = createHabit(context.runtime, buildHabitInput({ title: 'New habit' }));
       if (habitId) addExpectation(context, habitId);
     },
   },
   editHabit: buildHabitEvent(3, ({ random, runtime }, habitId) => {
     const weekdays = random.drawItem([EVERY_DAY, EVERY_DAY - 1]);
-    updateHabit(runtime, habitId, buildHabitInput(`Title ${random.drawInteger(100)}`, weekdays));
+    updateHabit(
+      runtime,
+      habitId,
+      buildHabitInput({ title: `Title ${random.drawInteger(100)}`, weekdays }),
+    );
   }),
   reorderHabits: buildHabitEvent(1, ({ runtime }, habitId) => reorderHabits(runtime, [habitId])),
   pauseHabit: buildHabitEvent(1, ({ runtime }, habitId) => pauseHabits(runtime, [habitId], null)),

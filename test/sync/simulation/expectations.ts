@@ -3,8 +3,7 @@ import type { LocalDate, Timestamp } from '@/domain/dates';
 import type { CardKey } from '@/domain/month-history';
 import type { Tombstone } from '@/domain/records';
 
-import type { TestRuntime } from '../../support/test-runtime';
-import { readCard } from '../support/devices';
+import { readCard, type TestRuntime } from '../../support/test-runtime';
 
 /** What must hold in the end because of one user action, unless a later action overrides it. */
 export interface Expectation {

@@ -1,13 +1,6 @@
-import type { CardAction } from '@/domain/cards';
-import { getMonthKey } from '@/domain/dates';
-import { sortHabits, type HabitInput } from '@/domain/habits';
-import { getCard } from '@/domain/month-history';
-import { EVERY_DAY } from '@/domain/weekdays';
-import { applyCardAction } from '@/stores/deck-actions';
 import { refreshEntitlement } from '@/stores/entitlement-actions';
 import { purgeDeletedCards, updateCheckpoint } from '@/stores/history-actions';
 import { applyImport, readImportFile } from '@/stores/import-actions';
-import { readMonth } from '@/stores/month-loading';
 import { runSync } from '@/stores/sync/run-sync';
 import { enableSync } from '@/stores/sync/sync-actions';
 
@@ -17,7 +10,6 @@ import {
   type FakeCloudAccount,
 } from '../../../dev/fakes/fake-sync';
 import type { SeedData } from '../../../dev/scenarios/seed-data';
-import { TEST_DATE } from '../../fakes/fake-clock';
 import { buildPickedFile } from '../../fakes/fake-files';
 import { launchRuntime, type TestRuntime } from '../../support/test-runtime';
 import { createTestServices } from '../../support/test-services';
@@ -64,36 +56,12 @@ export async function syncDevices(...devices: TestRuntime[]) {
   }
 }
 
-export function swipeCard(device: TestRuntime, habitId: string, action: CardAction = 'done') {
-  return applyCardAction(device, { habitId, action, date: device.store.getState().today });
-}
-
-export async function readCard(device: TestRuntime, habitId: string, date = TEST_DATE) {
-  return getCard(await readMonth(device, getMonthKey(date)), { habitId, date });
-}
-
-export function getHabitTitles(device: TestRuntime) {
-  return sortHabits(device.store.getState().catalog.habits).map((habit) => habit.title);
-}
-
 export function getSyncProblem(device: TestRuntime) {
   return device.store.getState().syncStatus.problem;
 }
 
 export function getCloudText(account: FakeCloudAccount) {
   return [...account.documents.values()].map((document) => document.content).join('\n');
-}
-
-export function buildHabitInput(title: string, weekdays = EVERY_DAY): HabitInput {
-  return {
-    title,
-    weekdays,
-    word: 'Go',
-    sceneId: 'trail',
-    reminderTime: null,
-    personId: null,
-    reason: null,
-  };
 }
 
 export async function importBackup(device: TestRuntime, backupText: string) {
