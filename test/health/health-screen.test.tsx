@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import type { FakeHealth } from '../../dev/fakes/fake-health';
 import { buildHealthState } from '../../dev/scenarios/health-seed';
-import type { FakeHealth } from '../fakes/fake-health';
 import { enterForeground, pressButton, pressControl, renderApp } from '../support/render-app';
 import { getDeckTitles } from '../support/test-runtime';
 import { createTestServices } from '../support/test-services';
@@ -43,7 +43,7 @@ test('opens the Pro screen when a free user turns ring cards on', async () => {
   expect(screen).toHavePathname('/pro');
 });
 
-test('says so when the permission request fails', async () => {
+test('shows an error when the permission request fails', async () => {
   await renderFreeSettings({ requestPermission: () => Promise.reject(new Error('Timeout')) });
 
   await pressButton('Steps on cards');
