@@ -63,7 +63,7 @@ test('does not ask when every order gives the same dates', () => {
   expect(parseDays(buildCsv('3/3/2026'))).toEqual({ '2026-03-03': 'done' });
 });
 
-test('follows the answer', () => {
+test('applies the given dateOrder', () => {
   expect(parseDays(buildCsv('3/4/2026'), 'monthFirst')).toEqual({ '2026-03-04': 'done' });
 });
 

@@ -77,7 +77,7 @@ test('reads checkmarks without a header that a spreadsheet saved with semicolons
   expect(parseDays(zip)).toEqual({ '2026-12-31': 'done' });
 });
 
-test('keeps two habits with the same name apart', () => {
+test('numbers the second of two habits with the same name', () => {
   const { habits } = parseHistory(buildLoopZip({ Name: 'Pills' }, { Name: 'Pills' }));
 
   expect(habits.map((habit) => habit.name)).toEqual(['Pills', 'Pills (2)']);
@@ -139,7 +139,7 @@ test('refuses a small archive that unpacks above the size limit', () => {
   expect(getImportProblem(zip)).toEqual({ code: 'tooLarge' });
 });
 
-test('refuses an entry that is larger than its declared size, instead of cutting it short', () => {
+test('refuses an entry that is larger than its declared size, instead of truncating it', () => {
   const firstRow = '2027-01-07,2\n';
   const zip = Buffer.from(
     buildZip({ 'Habits.csv': OLD_HABITS_CSV, '001/Checkmarks.csv': `${firstRow}2027-01-06,2\n` }),

@@ -192,14 +192,21 @@ describe('restore', () => {
   });
 });
 
-test('subscribes to transaction updates until unsubscribed', () => {
+test('subscribes to transaction updates', () => {
   const listener = jest.fn();
-  const remove = jest.fn();
-  const addListener = jest.fn(() => ({ remove }));
+  const addListener = jest.fn();
 
-  const unsubscribe = createBilling({ addListener }).subscribeToTransactions(listener);
-  unsubscribe();
+  createBilling({ addListener }).subscribeToTransactions(listener);
 
   expect(addListener).toHaveBeenCalledWith('onTransactionUpdate', listener);
+});
+
+test('removes the native listener on unsubscribe', () => {
+  const remove = jest.fn();
+  const billing = createBilling({ addListener: () => ({ remove }) });
+  const unsubscribe = billing.subscribeToTransactions(jest.fn());
+
+  unsubscribe();
+
   expect(remove).toHaveBeenCalledTimes(1);
 });

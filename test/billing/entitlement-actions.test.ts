@@ -128,10 +128,15 @@ describe('a confirmed lapse', () => {
     expect(runtime.store.getState().catalog.profile?.voice).toBe('balanced');
   });
 
-  test('keeps the first four habits in the deck and asks the user to choose', async () => {
+  test('keeps the first four habits in the deck', async () => {
     const runtime = await launchAfterLapse();
 
     expect(getDeckTitles(runtime)).toEqual(FIVE_TITLES.slice(0, 4));
+  });
+
+  test('asks the user to choose four habits', async () => {
+    const runtime = await launchAfterLapse();
+
     expect(selectMustChooseFour(runtime.store.getState())).toBe(true);
   });
 

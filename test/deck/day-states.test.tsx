@@ -72,7 +72,7 @@ describe('a day without cards', () => {
     expect(screen.queryByText(/of 0/)).toBeNull();
   });
 
-  test('Resume all deals the paused habits', async () => {
+  test('Resume all returns the paused habits to the deck', async () => {
     const pauses = [{ cause: 'pause' as const, fromDate: TEST_DATE, toDate: null }];
     const habits = ['Walk', 'Read'].map((title) => ({ title, pauses }));
     const runtime = await renderApp({ seed: { habits } });

@@ -124,6 +124,7 @@ describe('screen reader', () => {
   test('the card behind is hidden', async () => {
     await renderApp({ seed });
 
+    expect(screen.queryAllByText('Read', { includeHiddenElements: true })).not.toHaveLength(0);
     expect(screen.queryByText('Read')).toBeNull();
   });
 

@@ -12,7 +12,7 @@ export interface FakeClock extends Clock {
   setLocalTime(date: LocalDate, time?: LocalTime): void;
 }
 
-/** The clock stands still until a test moves it. */
+/** The time changes only when a test sets it. */
 export function createFakeClock(date = TEST_DATE, time = '09:00', timeZone = 'UTC'): FakeClock {
   const clock: FakeClock = {
     timestamp: 0,

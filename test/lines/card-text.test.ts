@@ -40,11 +40,12 @@ describe('the skip nag', () => {
     expect(NAG_LINES).not.toContain(getCardText(await launchWithHabit(habit)).line);
   });
 
-  test('gives way to the previous line after Undo', async () => {
+  test('is replaced by the previous line after Undo', async () => {
     const runtime = await launchWithHabit({ todayCard: { state: 'skipped', skipCount: 2 } });
     const previousText = getCardText(runtime);
 
     await skipToday(runtime, 'Read');
+    expect(NAG_LINES).toContain(getCardText(runtime).line);
     undoCardAction(runtime);
 
     expect(getCardText(runtime)).toEqual(previousText);

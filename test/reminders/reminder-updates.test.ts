@@ -1,3 +1,4 @@
+import { createSnapshot } from '@/domain/health/snapshot';
 import { LINE_TEMPLATES } from '@/domain/lines/templates';
 import { closeDay, undoCardAction } from '@/stores/deck-actions';
 import { deleteHabit, updateHabit } from '@/stores/habit-actions';
@@ -141,11 +142,12 @@ describe('the text', () => {
   });
 
   test('contains no person, reason, streak or step count', async () => {
+    const snapshot = createSnapshot({ date: TEST_DATE, steps: 6240, rings: {}, fetchedAt: 0 });
     const seed: SeedData = {
       isPro: true,
       people: [{ name: 'Miso', relation: 'pet' }],
       habits: [{ ...WALK, personId: 'Miso', reason: 'The ridge', history: 'xxxxx' }],
-      deviceValues: { health: buildHealthState() },
+      deviceValues: { health: buildHealthState([], { snapshot }) },
     };
 
     const { scheduled } = getNotifications(await launchWithReminders({ seed }));

@@ -74,7 +74,7 @@ describe('listing', () => {
     expect(Object.keys(await store.listDocuments())).toEqual(['record-1']);
   });
 
-  test('forgets the records of the previous account', async () => {
+  test('discards the listing of the previous account', async () => {
     const { cloudKit, store } = await createStore(2);
     await store.getAccountId();
     await store.listDocuments();

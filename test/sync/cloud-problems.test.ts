@@ -37,22 +37,37 @@ describe.each([
     return devices;
   }
 
-  test('is reported and not applied', async () => {
+  test('is reported', async () => {
     const { phone } = await launchWithDocument();
 
     await syncDevices(phone);
 
     expect(getSyncProblem(phone)).toBe(problem);
+  });
+
+  test('is not applied', async () => {
+    const { phone } = await launchWithDocument();
+
+    await syncDevices(phone);
+
     expect(await readCard(phone, 'Walk')).toBeUndefined();
   });
 
-  test('is not overwritten, while other changes still sync', async () => {
-    const { account, phone, tablet } = await launchWithDocument();
-
+  test('is not overwritten', async () => {
+    const { account, phone } = await launchWithDocument();
     await completeToday(phone, 'Walk');
-    await syncDevices(phone, tablet);
+
+    await syncDevices(phone);
 
     expect(account.documents.get(name)?.content).toBe(content);
+  });
+
+  test('does not stop other changes from syncing', async () => {
+    const { phone, tablet } = await launchWithDocument();
+    await completeToday(phone, 'Walk');
+
+    await syncDevices(phone, tablet);
+
     expect(await readCard(tablet, 'Walk')).toMatchObject({ state: 'done' });
   });
 });

@@ -142,7 +142,7 @@ describe('deleting the cloud copy', () => {
     expect(getStreak(phone, 'Walk')).toBe(40);
   });
 
-  test('leaves the documents of a different account alone', async () => {
+  test('leaves the documents of a different account unchanged', async () => {
     const { account, phone } = await launchSyncedDevices(SEED);
     const cloudText = getCloudText(account);
     account.id = 'account-2';

@@ -151,7 +151,7 @@ describe('authorization', () => {
     expect(await store.requestAccess()).toBe(false);
   });
 
-  test('is unsupported without Play services, which takes no request to find out', async () => {
+  test('reports missing Play services as unsupported, without a request', async () => {
     const store = createStore({ hasPlayServices: async () => false });
 
     expect(await store.getAvailability()).toBe('unsupported');

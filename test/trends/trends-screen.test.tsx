@@ -24,10 +24,15 @@ describe('Trends', () => {
     expect(screen.queryByText(/^(Best:|Milestones)/)).toBeNull();
   });
 
-  test('shows a Pro user the best streak and the days to the next milestone', async () => {
+  test('shows a Pro user the best streak', async () => {
     await renderApp({ seed: PRO_SEED, path: '/trends' });
 
     expect(screen.getByText('Best: 8 days')).toBeOnTheScreen();
+  });
+
+  test('shows a Pro user the days to the next milestone', async () => {
+    await renderApp({ seed: PRO_SEED, path: '/trends' });
+
     expect(screen.getByLabelText('30 days, 27 to go')).toBeOnTheScreen();
   });
 
