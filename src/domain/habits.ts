@@ -47,7 +47,7 @@ export function addHabit(
   return setWeekdays({ ...catalog, habits: [...catalog.habits, habit] }, habit.id, weekdays, time);
 }
 
-/** Keeps `updatedAt` when nothing differs, so that an idle save cannot win a merge. */
+/** Keeps `updatedAt` when nothing differs, so that a no-op save cannot win a merge. */
 export function editHabit(
   catalog: Catalog,
   habit: Habit,

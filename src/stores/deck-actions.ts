@@ -65,8 +65,8 @@ export async function applyCardAction(
   if (isAfterClose(request, history)) return 'dayClosed';
   if (action === 'done' && habit.kind !== 'manual') return 'ringNotMet';
 
-  const isRingWithoutData = habit.kind !== 'manual' && !canReadMetric(state.health, habit.kind);
-  const deferCard = isRingWithoutData ? moveCardToBack : skipCard;
+  const isUnreadableRing = habit.kind !== 'manual' && !canReadMetric(state.health, habit.kind);
+  const deferCard = isUnreadableRing ? moveCardToBack : skipCard;
   const card =
     action === 'done'
       ? completeCard(previousCard ?? PENDING_CARD, actedAt)

@@ -16,8 +16,8 @@ import { getEditTime, type Runtime } from './runtime';
 import { selectIsPro } from './selectors';
 import { requestSync } from './sync/sync-status';
 
-// Every change to stored data goes through this file. Each function queues its writes before it
-// sets the state, so a write that a subscriber causes is queued after them.
+// Every edit of a record or a device value goes through this file. Each function queues its writes
+// before it sets the state, so a write that a subscriber causes is queued after them.
 
 /** A change from the `cloud` is already there, so it is not queued for upload. */
 type ChangeSource = 'device' | 'cloud';

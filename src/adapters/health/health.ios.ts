@@ -100,7 +100,7 @@ async function queryDailyRings({ startDate, endDate }: DateInterval): Promise<Ri
   return summaries.map(toRingReadings);
 }
 
-/** Omits a ring whose goal is 0, which is how a device without a watch reports it. */
+/** Omits a ring whose goal is 0, as a device without a watch is assumed to report it. */
 function toRingReadings(summary: ActivitySummary): RingReadings {
   const rings: Record<RingKind, RingReading> = {
     ring_move:

@@ -3,7 +3,7 @@ import { SyncError } from '@/services/sync';
 /** A longer wait is left to the next foreground. */
 const MAX_RETRY_AFTER_MS = 30_000;
 
-/** A rate limit, a write conflict or a server fault, which the same request may not meet again. */
+/** A rate limit, a write conflict or a server fault, which a retry can resolve. */
 export class TransientError extends SyncError {
   readonly retryAfterMs: number;
 

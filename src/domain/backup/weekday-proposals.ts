@@ -11,7 +11,7 @@ const MIN_SAMPLE_COMPLETION_COUNT = 14;
 /** A weekday is regular when it has at least this share of the top weekday's completions. */
 const MIN_REGULAR_SHARE = 0.2;
 
-/** Returns the `weekdayCount` weekdays with the most recent completions, and at least one. */
+/** Returns the `weekdayCount` weekdays, at least one, with the highest recent completion counts. */
 export function proposeTopWeekdays(days: ImportedDays, weekdayCount: number): WeekdayMask {
   const topWeekdays = rankWeekdays(days).slice(0, Math.max(1, Math.round(weekdayCount)));
   return toWeekdayMask(topWeekdays.map(({ weekdayIndex }) => weekdayIndex));

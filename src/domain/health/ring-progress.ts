@@ -28,7 +28,7 @@ export function getRingProgress(
     return { status: 'noData', fraction: 0, label: 'No activity yet today' };
   }
 
-  // Rounding toward the gap keeps an unmet ring from reading "500 of 500".
+  // The `value` of an unmet ring stays below `goal`, so its label is never "500 of 500".
   const isMet = isRingMet(snapshot, kind);
   const goal = Math.round(reading.goal);
   const value = isMet ? Math.round(reading.value) : Math.min(Math.floor(reading.value), goal - 1);

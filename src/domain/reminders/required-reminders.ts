@@ -60,7 +60,7 @@ export function isReminderActionable(
   return cardKey.date === addDays(today, -1) && (outcome === 'missed' || outcome === 'skipped');
 }
 
-/** Returns the habits that have a reminder and can become due unattended, earliest time first. */
+/** Returns the habits with a reminder that are active or have a `resumeDate`, earliest first. */
 function listReminderSources(
   summaries: HabitSummary[],
 ): { summary: HabitSummary; time: LocalTime }[] {
