@@ -2,10 +2,10 @@ import type { Clock } from '@/services/clock';
 
 import { createFakeBilling, type FakeBilling } from './fake-billing';
 import { createFakeCompanions, type FakeCompanions } from './fake-companions';
-import { createFakeHealth, type FakeHealth } from './fake-health';
 import { createFakeHinge, type FakeHinge } from './fake-hinge';
 import { createFakeLifecycle, type FakeLifecycle } from './fake-lifecycle';
 import { createFakeSync, type FakeSync } from './fake-sync';
+import { createFakeHealth, type FakeHealth } from '../../test/fakes/fake-health';
 
 /** The stand-ins that the dev entry, the tests and the benchmark all use. */
 export interface FakeServices {

@@ -1,7 +1,7 @@
 import { useReducer, type ReactNode } from 'react';
 
 import { PanelActions, PanelOptions, PanelSection } from './panel-controls';
-import type { FakeActivity, FakeHealth } from '../fakes/fake-health';
+import type { FakeActivity, FakeHealth } from '../../test/fakes/fake-health';
 import type { FakeServices } from '../fakes/fake-services';
 
 const BOOLEAN_OPTIONS = [false, true];

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import type { FakeHealth } from '../../dev/fakes/fake-health';
 import { buildHealthState } from '../../dev/scenarios/health-seed';
+import type { FakeHealth } from '../fakes/fake-health';
 import { enterForeground, pressButton, pressControl, renderApp } from '../support/render-app';
 import { getDeckTitles } from '../support/test-runtime';
 import { createTestServices } from '../support/test-services';

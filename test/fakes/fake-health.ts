@@ -39,12 +39,12 @@ const APPLE_HEALTH_GOALS = { ring_move: 500, ring_exercise: 30, ring_stand: 12 }
 export function createFakeHealth(clock: Clock): FakeHealth {
   const activityByDate = new Map<LocalDate, FakeActivity>();
 
-  function isSupported(metric: HealthMetric): boolean {
+  function isSupported(metric: HealthMetric) {
     if (metric === 'ring_stand' && health.provider === 'healthConnect') return false;
     return !health.unsupportedRings.some((kind) => kind === metric);
   }
 
-  function getRings({ move, exercise, stand }: FakeActivity, query: SnapshotQuery): RingReadings {
+  function getRings({ move, exercise, stand }: FakeActivity, query: SnapshotQuery) {
     const goals = {
       ...APPLE_HEALTH_GOALS,
       ...(health.provider === 'healthConnect' && query.goals),
