@@ -3,13 +3,13 @@ import { useState, type ReactNode } from 'react';
 import { findRecord } from '@/domain/catalog';
 import { getReasonSample } from '@/domain/lines/sample-lines';
 import { MAX_LENGTHS, reasonSchema, truncateText } from '@/domain/text-fields';
+import { CardPreview } from '@/features/poster/card-preview';
 import { useTextDraft } from '@/hooks/use-text-draft';
 import { selectLineStyle } from '@/stores/line-selectors';
 import { deleteGoal, saveGoal } from '@/stores/people-actions';
 import { selectGoals } from '@/stores/people-selectors';
 import { useAppState, useRuntime } from '@/stores/runtime-context';
 
-import { CardPreview } from './card-preview';
 import { EditorScreen } from './editor-screen';
 import { EXAMPLE_REASON } from './example-entries';
 import { ReasonField } from './reason-field';

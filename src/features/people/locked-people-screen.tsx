@@ -9,11 +9,11 @@ import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { TitleBar } from '@/components/ui/title-bar';
 import { getPersonSample } from '@/domain/lines/sample-lines';
+import { CardPreview } from '@/features/poster/card-preview';
 import { selectLineStyle } from '@/stores/line-selectors';
 import { selectHasPeopleEntries } from '@/stores/people-selectors';
 import { useAppState } from '@/stores/runtime-context';
 
-import { CardPreview } from './card-preview';
 import { EXAMPLE_NAME, EXAMPLE_WORD } from './example-entries';
 
 const FEATURES = [

@@ -8,13 +8,13 @@ import { findRecord } from '@/domain/catalog';
 import { getPersonSample } from '@/domain/lines/sample-lines';
 import { RELATIONS } from '@/domain/records';
 import { MAX_LENGTHS, nameSchema, truncateText } from '@/domain/text-fields';
+import { CardPreview } from '@/features/poster/card-preview';
 import { useTextDraft } from '@/hooks/use-text-draft';
 import { selectLineStyle } from '@/stores/line-selectors';
 import { deletePerson, savePerson } from '@/stores/people-actions';
 import { selectPeople } from '@/stores/people-selectors';
 import { useAppState, useRuntime } from '@/stores/runtime-context';
 
-import { CardPreview } from './card-preview';
 import { EditorScreen } from './editor-screen';
 import { EXAMPLE_NAME } from './example-entries';
 import { RELATION_APPEARANCES } from './relations';

@@ -4,12 +4,12 @@ import { AppText } from '@/components/ui/app-text';
 import { TextField } from '@/components/ui/text-field';
 import { getVoiceSample } from '@/domain/lines/sample-lines';
 import { MAX_LENGTHS, truncateText, wordSchema } from '@/domain/text-fields';
+import { CardPreview } from '@/features/poster/card-preview';
 import { useTextDraft } from '@/hooks/use-text-draft';
 import { selectLineStyle, selectPersonalWord } from '@/stores/line-selectors';
 import { updateProfile } from '@/stores/profile-actions';
 import { useAppState, useRuntime } from '@/stores/runtime-context';
 
-import { CardPreview } from './card-preview';
 import { EditorScreen } from './editor-screen';
 import { EXAMPLE_WORD } from './example-entries';
 

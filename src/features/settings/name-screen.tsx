@@ -6,8 +6,11 @@ import { FormExitGuard } from '@/components/ui/form-exit-guard';
 import { Screen } from '@/components/ui/screen';
 import { TextField } from '@/components/ui/text-field';
 import { TitleBar } from '@/components/ui/title-bar';
-import { MAX_LENGTHS, nameSchema } from '@/domain/text-fields';
+import { getVoiceSample } from '@/domain/lines/sample-lines';
+import { MAX_LENGTHS, nameSchema, truncateText } from '@/domain/text-fields';
+import { CardPreview } from '@/features/poster/card-preview';
 import { useTextDraft } from '@/hooks/use-text-draft';
+import { selectLineStyle } from '@/stores/line-selectors';
 import { updateProfile } from '@/stores/profile-actions';
 import { useAppState, useRuntime } from '@/stores/runtime-context';
 import { selectFirstName } from '@/stores/selectors';
@@ -16,6 +19,8 @@ export function NameScreen(): ReactNode {
   const runtime = useRuntime();
   const draft = useTextDraft(nameSchema, useAppState(selectFirstName));
   const [isSaved, setIsSaved] = useState(false);
+  const lineStyle = useAppState(selectLineStyle);
+  const previewName = truncateText(draft.text, MAX_LENGTHS.name) || lineStyle.firstName;
 
   function saveName(): void {
     if (!draft.validateText()) return;
@@ -39,6 +44,7 @@ export function NameScreen(): ReactNode {
         onChangeText={draft.setText}
         onSubmitEditing={saveName}
       />
+      <CardPreview sceneId="lake" line={getVoiceSample({ ...lineStyle, firstName: previewName })} />
       <FormExitGuard hasChanges={draft.hasChanges} isFinished={isSaved} />
     </Screen>
   );

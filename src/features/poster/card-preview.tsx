@@ -4,10 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { RADII, SPACING } from '@/constants/theme';
 import type { SceneId } from '@/domain/scenes';
-import { PosterBadge } from '@/features/poster/poster-badge';
-import { PosterScrim } from '@/features/poster/poster-scrim';
-import { PosterWord } from '@/features/poster/poster-word';
-import { SceneImage } from '@/features/poster/scene-image';
+
+import { PosterBadge } from './poster-badge';
+import { PosterScrim } from './poster-scrim';
+import { PosterWord } from './poster-word';
+import { SceneImage } from './scene-image';
 
 interface CardPreviewProps {
   sceneId: SceneId;
