@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
-import { HEIGHTS, RADII, SPACING, type ColorName } from '@/constants/theme';
+import { HEIGHTS, RADII, SPACING, type ColorName, type TextVariant } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
 import { AppText } from './app-text';
@@ -25,6 +25,7 @@ interface ButtonProps {
   label: string;
   onPress: () => void;
   variant?: ButtonVariant;
+  labelVariant?: TextVariant;
   icon?: IconName;
   /** A 44-point capsule, for headers and rows. */
   isCompact?: boolean;
@@ -42,6 +43,7 @@ export function Button({
   label,
   onPress,
   variant = 'primary',
+  labelVariant = 'button',
   icon,
   isCompact = false,
   isBusy = false,
@@ -70,7 +72,7 @@ export function Button({
       {isBusy && <ActivityIndicator aria-hidden color={colors[content]} />}
       {icon && !isBusy && <Icon name={icon} color={content} size={isCompact ? 18 : 22} />}
       <AppText
-        variant="button"
+        variant={labelVariant}
         color={content}
         isCentered
         maxFontSizeMultiplier={maxFontSizeMultiplier}

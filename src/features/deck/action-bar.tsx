@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
@@ -16,14 +16,20 @@ const MAX_FONT_SCALE = 1.3;
 /** Beside Undo, a longer label leaves no room for its icon. */
 const MAX_LABEL_LENGTH_WITH_ICON = 4;
 
+/** In a narrower window, the labels, the gaps and Undo are smaller, so that no label wraps. */
+const MIN_REGULAR_WIDTH = 360;
+
 export function ActionBar({ controller }: { controller: DeckController }): ReactNode {
   const { main, secondary } = useDeckButtons(controller);
+  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WIDTH;
+  const gap = isNarrow ? SPACING.sm : SPACING.md;
 
   function renderButton({ label, icon, isPrimary, isBusy, onPress }: DeckButton): ReactNode {
     const hasIcon = !secondary || label.length <= MAX_LABEL_LENGTH_WITH_ICON;
     return (
       <Button
         label={label}
+        labelVariant={isNarrow && secondary ? 'label' : 'button'}
         icon={hasIcon ? icon : undefined}
         variant={isPrimary ? 'primary' : 'secondary'}
         isBusy={isBusy}
@@ -35,11 +41,11 @@ export function ActionBar({ controller }: { controller: DeckController }): React
   }
 
   return (
-    <View testID="action-bar" style={[styles.bar, getPhysicalRowStyle()]}>
+    <View testID="action-bar" style={[getPhysicalRowStyle(), { gap }]}>
       {secondary && (
         <>
           {renderButton(secondary)}
-          <UndoButton size={HEIGHTS.button}>
+          <UndoButton size={isNarrow ? HEIGHTS.chip : HEIGHTS.button}>
             <AppText variant="badge" maxFontSizeMultiplier={MAX_FONT_SCALE}>
               Undo
             </AppText>
@@ -52,7 +58,6 @@ export function ActionBar({ controller }: { controller: DeckController }): React
 }
 
 const styles = StyleSheet.create({
-  bar: { gap: SPACING.md },
   button: { flex: 1, paddingHorizontal: SPACING.xs, paddingVertical: SPACING.xs },
   inert: { pointerEvents: 'none' },
 });

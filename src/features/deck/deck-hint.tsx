@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { IconButton } from '@/components/ui/icon-button';
@@ -9,6 +9,9 @@ import { useTheme } from '@/hooks/use-theme';
 
 import { FadeInView } from './fade-in-view';
 
+/** In a shorter window, the hint covers the card's title instead of its status and word. */
+const MIN_REGULAR_HEIGHT = 640;
+
 interface DeckHintProps {
   message: string;
   onDismiss: () => void;
@@ -17,12 +20,14 @@ interface DeckHintProps {
 /** Floats over the sky of the top card, below its title, so that no control moves. */
 export function DeckHint({ message, onDismiss }: DeckHintProps): ReactNode {
   const { colors, shadows } = useTheme();
+  const isShort = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
   useAnnouncement(message);
 
   return (
     <FadeInView
       style={[
         styles.hint,
+        isShort && styles.overTitle,
         { backgroundColor: colors.surfaceHighlight, boxShadow: shadows.floating },
       ]}
     >
@@ -47,5 +52,6 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
     borderRadius: RADII.control,
   },
+  overTitle: { marginHorizontal: SPACING.md, marginTop: SPACING.md },
   message: { flexShrink: 1 },
 });
