@@ -33,7 +33,7 @@ export function FormExitGuard({ hasChanges, isFinished }: FormExitGuardProps): R
     <ConfirmationSheet
       isVisible={blockedAction !== null}
       title="Discard your changes?"
-      message="What you changed here hasn’t been saved."
+      message="Your edits haven’t been saved."
       confirmLabel="Discard"
       cancelLabel="Keep editing"
       isDestructive

@@ -51,7 +51,11 @@ export function TextField({
           cursorColor={colors.accent}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          style={[styles.input, { color: colors.textPrimary }]}
+          style={[
+            styles.input,
+            inputProps.multiline && styles.multiline,
+            { color: colors.textPrimary },
+          ]}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
           {...inputProps}
         />
@@ -84,5 +88,7 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  // Multiline text is top-aligned, so the padding centres a single line.
+  multiline: { paddingTop: 18, paddingBottom: 18 },
   counter: { alignSelf: 'flex-end', marginEnd: SPACING.lg, marginBottom: 18 },
 });
