@@ -37,7 +37,7 @@ export function MilestoneScreen({ milestoneId }: { milestoneId?: string }): Reac
         <EmptyState
           illustration={<FirstDayIllustration />}
           title="No milestones yet"
-          message="Finish a habit 7 days in a row to get your first poster."
+          message="Finish a habit 7 days in a row to earn your first poster to share."
         />
       </Screen>
     );

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
+import { Icon } from '@/components/ui/icon';
 import { Section } from '@/components/ui/section';
 import { Touchable } from '@/components/ui/touchable';
 import { RADII, SPACING, type ColorName } from '@/constants/theme';
@@ -86,6 +87,9 @@ function UpcomingTile({ dayCount }: { dayCount: number }): ReactNode {
       aria-label={`${dayCount} days, ${caption}`}
       style={[styles.tile, styles.upcomingTile, { borderColor: colors.successMuted }]}
     >
+      <View style={styles.upcomingIcon}>
+        <Icon name="flame" size={28} color="successMuted" />
+      </View>
       <TileText dayCount={dayCount} caption={caption} color="textSecondary" />
     </View>
   );
@@ -134,6 +138,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   upcomingTile: { borderWidth: 1, borderStyle: 'dashed' },
+  upcomingIcon: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
   tileText: { paddingBottom: SPACING.sm },
   caption: { fontSize: 12 },
   dayCount: { marginBottom: -SPACING.xs },

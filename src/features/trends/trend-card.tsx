@@ -36,7 +36,7 @@ export function TrendCard({ dayCount }: { dayCount: TrendDayCount }): ReactNode 
       <PreviewCard
         illustration={<ChartIllustration isEmpty />}
         title="Nothing to chart yet"
-        message="Finish a card on Today and your first bar appears here."
+        message="Finish a card on Today to start the chart."
       />
     );
   }

@@ -80,7 +80,7 @@ function EmptyTrends(): ReactNode {
       <EmptyState
         illustration={<FirstDayIllustration />}
         title="No streaks yet"
-        message="Add a habit, and each day that you finish it counts here."
+        message="Add a habit and finish its card to start a streak."
       />
     </Screen>
   );
