@@ -1,18 +1,27 @@
+import type { Page } from '@playwright/test';
+
 import { getButton, openApp } from '../support/app';
 import { expect, test } from '../support/fixtures';
 
-test('returns to the unlocked Trends after a purchase, and keeps Pro after a relaunch', async ({
-  page,
-}) => {
-  const chart = page.getByRole('img', { name: 'Last 30 days' });
+async function buyProFromTrends(page: Page) {
   await openApp(page, { scenario: 'free', path: '/trends' });
-
   await getButton(page, 'Unlock trends').tap();
   await getButton(page, 'Start 7-day free trial').tap();
-  await expect(chart).toBeVisible();
+  await getButton(page, 'Close').waitFor({ state: 'hidden' });
+}
+
+test('returns to the unlocked Trends after a purchase', async ({ page }) => {
+  await buyProFromTrends(page);
+
+  await expect(page.getByRole('img', { name: 'Last 30 days' })).toBeVisible();
+});
+
+test('keeps Pro after a relaunch', async ({ page }) => {
+  await buyProFromTrends(page);
 
   await page.reload();
-  await expect(chart).toBeVisible();
+
+  await expect(page.getByRole('img', { name: 'Last 30 days' })).toBeVisible();
 });
 
 test('continues to the editor after a purchase for a fifth habit', async ({ page }) => {

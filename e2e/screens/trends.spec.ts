@@ -130,7 +130,7 @@ captureState('milestone-share-failed', async (page) => {
   });
   await getButton(page, 'Share milestone').tap();
   await getButton(page, 'Share picture').tap();
-  await expect(page.getByRole('alert')).toContainText('could not be shared');
+  await expect(page.getByRole('alert')).toContainText('couldn’t be shared');
 });
 
 captureState('milestone-none', async (page) => {

@@ -159,7 +159,7 @@ describe('share preview', () => {
 
     await pressButton('Share picture');
 
-    expect(screen.getByRole('alert')).toHaveTextContent(/could not be shared/);
+    expect(screen.getByRole('alert')).toHaveTextContent(/couldn’t be shared/);
     expect(screen.getByRole('button', { name: 'Share picture' })).toBeEnabled();
   });
 

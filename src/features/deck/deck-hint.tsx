@@ -17,7 +17,7 @@ interface DeckHintProps {
   onDismiss: () => void;
 }
 
-/** Floats over the sky of the top card, below its title, so that no control moves. */
+/** Overlays the top card below its title, so that no control moves. */
 export function DeckHint({ message, onDismiss }: DeckHintProps): ReactNode {
   const { colors, shadows } = useTheme();
   const isShort = useWindowDimensions().height < MIN_REGULAR_HEIGHT;

@@ -26,7 +26,7 @@ export function HistoryPlaceholder({
       {hasFailed ? (
         <Notice
           tone="error"
-          message="Part of your history could not be read. Nothing has been changed."
+          message="Part of your history couldn’t be read. Nothing has been changed."
           action={{ label: 'Try again', onPress: retryLoading }}
         />
       ) : (

@@ -46,7 +46,7 @@ export function MilestoneScreen({ milestoneId }: { milestoneId?: string }): Reac
   const footer = (
     <>
       {status === 'failed' && (
-        <Notice tone="error" message="The picture could not be shared. Please try again." />
+        <Notice tone="error" message="The picture couldn’t be shared. Please try again." />
       )}
       <Button
         label="Share picture"

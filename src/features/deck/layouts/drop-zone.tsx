@@ -10,7 +10,7 @@ import { useTheme } from '@/hooks/use-theme';
 
 import type { DeckController } from '../use-deck-controller';
 
-/** The target beyond the fold. It lights up as the top card approaches the done threshold. */
+/** The target beyond the fold. It is highlighted as the top card approaches the done threshold. */
 export function DropZone({ controller }: { controller: DeckController }): ReactNode {
   const { deck, topCard, topSwipeProgress } = controller;
   const { colors } = useTheme();
