@@ -54,8 +54,13 @@ export function AccessNotice(): ReactNode {
     <Notice
       icon="lock"
       title="Sundeck can’t see your activity"
-      message={`In ${name}, ${permissionPath}, and turn on: ${[...deniedNames].join(', ')}.`}
+      message={`In ${name}, ${permissionPath}. Turn on ${formatList([...deniedNames])}.`}
       action={{ label: `Open ${name}`, onPress: () => openHealthSettings(runtime) }}
     />
   );
+}
+
+/** "A", "A and B" or "A, B and C" */
+function formatList(names: string[]): string {
+  return [...names.slice(0, -2), names.slice(-2).join(' and ')].join(', ');
 }

@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.full,
-    backgroundColor: DARK_THEME.colors.posterOverlay,
+    backgroundColor: DARK_THEME.colors.surface,
   },
   ring: { position: 'absolute' },
 });

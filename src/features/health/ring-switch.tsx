@@ -18,7 +18,7 @@ export function RingSwitch({ kind }: { kind: RingKind }): ReactNode {
   const progress = useAppState((state) => selectRingProgress(state, kind));
 
   const { title } = RING_POSTERS[kind];
-  const ring = <ActivityRing kind={kind} size={36} strokeWidth={6} theme={theme} isEmpty={!isOn} />;
+  const ring = <ActivityRing kind={kind} size={22} strokeWidth={4} theme={theme} isEmpty={!isOn} />;
   if (!isSupported) {
     const requirement = kind === 'ring_move' ? 'Needs a goal in Fitness' : 'Needs an Apple Watch';
     return <ListRow leading={ring} label={title} description={requirement} />;
