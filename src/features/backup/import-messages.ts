@@ -57,7 +57,7 @@ const FILE_MESSAGES = {
   },
   tooLarge: {
     title: 'This file is too large',
-    message: `Sundeck opens files of up to ${MAX_IMPORT_MEGABYTES} MB, packed or unpacked.`,
+    message: `Sundeck opens files of up to ${MAX_IMPORT_MEGABYTES} MB, zipped or unzipped. Check that you chose the right one.`,
   },
   tooManyHabits: {
     title: 'That’s too many habits',
@@ -66,7 +66,7 @@ const FILE_MESSAGES = {
   notUtf8: {
     title: 'This isn’t readable text',
     message:
-      'Choose a backup, a CSV file or a ZIP from Loop. In a spreadsheet app, save the file as “CSV UTF-8”.',
+      'Choose a backup, a CSV file or a ZIP from Loop. Pick “CSV UTF-8” when you save from a spreadsheet app.',
   },
   noData: {
     title: 'This file has no habits',
@@ -114,12 +114,12 @@ export function describeFailure(failure: ImportFailure): FailureMessage {
     case 'invalidDate':
       return describeRow(
         failure,
-        `${quoteCell(failure.value)} isn’t a date. Write it like 31 Jan 2026.`,
+        `${quoteCell(failure.value)} isn’t a date.\nWrite it like 31 Jan 2026.`,
       );
     case 'mixedDateOrder':
       return describeRow(
         failure,
-        `${quoteCell(failure.value)} has its day and month in another order than the dates above it.`,
+        `${quoteCell(failure.value)} has its day and month in a different order from the dates above it.`,
       );
     case 'invalidState':
       return describeRow(

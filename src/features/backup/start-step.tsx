@@ -30,7 +30,7 @@ export function StartStep({ readProgress, onChooseFile }: StartStepProps): React
   return (
     <Screen header={<TitleBar title="Import" />} footer={footer}>
       <BannerPoster sceneId="balloons" word="Move in" caption="Your streaks come with you" />
-      <Section title="Sundeck opens files from">
+      <Section title="Bring your habits from">
         <ListGroup>
           <ListRow icon="deck" label="Sundeck" description="A full backup or a spreadsheet" />
           <ListRow

@@ -19,7 +19,7 @@ export function MissingHabitScreen(): ReactNode {
       <EmptyState
         illustration={<PosterFan sceneIds={['aurora', 'dunes', 'rooftops']} word="Gone" />}
         title="This habit is gone"
-        message="It was deleted, here or on another of your devices."
+        message="It was deleted here or on another device."
       />
     </Screen>
   );

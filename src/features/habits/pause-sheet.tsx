@@ -78,7 +78,7 @@ function PauseForm({ habitIds, currentResumeDate, onClose }: PauseFormProps): Re
       </ChipGroup>
       <Card variant="highlight" style={styles.resumeCard}>
         {dayCount === null ? (
-          <AppText variant="button" isCentered style={styles.fill}>
+          <AppText color="textSecondary" isCentered style={styles.fill}>
             Back whenever you’re ready
           </AppText>
         ) : (
