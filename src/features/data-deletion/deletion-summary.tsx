@@ -7,7 +7,7 @@ import { formatCount } from '@/formatting/count-text';
 import { useAppState } from '@/stores/runtime-context';
 import { selectCatalog, selectHabitSummaries } from '@/stores/selectors';
 
-/** Lists what the user has to lose. */
+/** Lists the records that the deletion removes. */
 export function DeletionSummary(): ReactNode {
   const summaries = useAppState(selectHabitSummaries);
   const { people, goals } = useAppState(selectCatalog);

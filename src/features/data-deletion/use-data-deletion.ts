@@ -34,7 +34,7 @@ export function useDataDeletion(): DataDeletion {
   return { isDeleting, failure, startDeletion };
 }
 
-/** The cloud copy goes first, so that after a failure the user is still here to try again. */
+/** Deletes the cloud copy first, so that a failure leaves this screen open for a retry. */
 async function deleteData(runtime: Runtime, scope: DeletionScope): Promise<DeletionFailure | null> {
   const { logger, sync } = runtime.services;
   const problem = scope === 'deviceAndCloud' ? await deleteCloudCopy(runtime) : null;
