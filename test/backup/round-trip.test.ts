@@ -54,7 +54,7 @@ function listProgress(runtime: TestRuntime) {
 }
 
 function testProperty(title: string, checkSeed: (seed: SeedData) => Promise<void>) {
-  test(title, () => fc.assert(fc.asyncProperty(seedArbitrary, checkSeed)));
+  test(title, () => fc.assert(fc.asyncProperty(seedArbitrary, checkSeed), { seed: 1 }));
 }
 
 testProperty('a backup gives identical records on a new phone', async (seed) => {

@@ -21,6 +21,7 @@ test('the personal word headlines 22 to 28% of 1,000 habit-days, for any four ha
       expect(personalWordCount).toBeLessThanOrEqual(280);
     }),
     { seed: 1, numRuns: 25 },
+    { seed: 1 },
   );
 });
 

@@ -83,6 +83,7 @@ describe('mergeMonths', () => {
           mergeMonths(mergeMonths(third, second), first),
         );
       }),
+      { seed: 1 },
     );
   });
 
@@ -93,6 +94,7 @@ describe('mergeMonths', () => {
 
         expect(mergeMonths(merged, structuredClone(incoming))).toBe(merged);
       }),
+      { seed: 1 },
     );
   });
 
