@@ -93,6 +93,9 @@ export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, xxxl: 48
 
 export const SCREEN_PADDING = SPACING.xl;
 
+/** A narrower window gets the compact variant of a layout. */
+export const MIN_REGULAR_WIDTH = 360;
+
 /** Keeps lines readable on tablets. */
 export const MAX_CONTENT_WIDTH = 600;
 

@@ -1,12 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { HEIGHTS, SPACING } from '@/constants/theme';
+import { HEIGHTS, MIN_REGULAR_WIDTH, SPACING } from '@/constants/theme';
 
 import { AppText } from './app-text';
-
-/** In a narrower window, "Wednesday" at full size would push the accessory onto a second line. */
-const MIN_FULL_DISPLAY_WIDTH = 360;
 
 interface LargeTitleProps {
   title: string;
@@ -23,7 +20,8 @@ export function LargeTitle({
   accessory,
 }: LargeTitleProps): ReactNode {
   const isDisplay = variant === 'display';
-  const isNarrow = useWindowDimensions().width < MIN_FULL_DISPLAY_WIDTH;
+  // In a narrower window, "Wednesday" at full size would push the accessory onto a second line.
+  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WIDTH;
 
   return (
     <View style={styles.header}>

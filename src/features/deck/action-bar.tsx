@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { getPhysicalRowStyle } from '@/components/ui/physical-direction';
-import { HEIGHTS, SPACING } from '@/constants/theme';
+import { HEIGHTS, MIN_REGULAR_WIDTH, SPACING } from '@/constants/theme';
 
 import { UndoButton } from './undo-button';
 import { useDeckButtons, type DeckButton } from './use-deck-buttons';
@@ -16,11 +16,9 @@ const MAX_FONT_SCALE = 1.3;
 /** Beside Undo, a longer label leaves no room for its icon. */
 const MAX_LABEL_LENGTH_WITH_ICON = 4;
 
-/** In a narrower window, the labels, the gaps and Undo are smaller, so that no label wraps. */
-const MIN_REGULAR_WIDTH = 360;
-
 export function ActionBar({ controller }: { controller: DeckController }): ReactNode {
   const { main, secondary } = useDeckButtons(controller);
+  // In a narrower window, the labels, the gaps and Undo are smaller, so that no label wraps.
   const isNarrow = useWindowDimensions().width < MIN_REGULAR_WIDTH;
   const gap = isNarrow ? SPACING.sm : SPACING.md;
 

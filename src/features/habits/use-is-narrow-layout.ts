@@ -1,8 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 
+import { MIN_REGULAR_WIDTH } from '@/constants/theme';
 import { usePageFrame } from '@/hooks/use-page-frame';
-
-const MIN_REGULAR_WIDTH = 360;
 
 /** True on a small phone or fold page, and when enlarged text leaves as little room. */
 export function useIsNarrowLayout(): boolean {
