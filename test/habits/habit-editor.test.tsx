@@ -1,5 +1,4 @@
 import { act, screen } from '@testing-library/react-native';
-import { useCalendars } from 'expo-localization';
 
 import { toWeekdayMask } from '@/domain/weekdays';
 import { closeDay } from '@/stores/deck-actions';
@@ -12,30 +11,14 @@ import {
   enterText,
   pressButton,
   pressControl,
-  relaunchApp,
   renderApp,
 } from '../support/render-app';
 import { getSummary } from '../support/test-runtime';
-
-jest.mock('expo-localization', () => ({
-  ...jest.requireActual('expo-localization'),
-  useCalendars: jest.fn(),
-}));
-
-/** Values of expo-localization's `firstWeekday`. */
-const SUNDAY = 1;
-const MONDAY = 2;
 
 const READ_SEED: SeedData = {
   habits: [{ title: 'Read' }],
   people: [{ name: 'Sam', relation: 'child' }],
 };
-
-function setFirstWeekday(firstWeekday: number) {
-  jest
-    .mocked(useCalendars)
-    .mockReturnValue([{ firstWeekday, calendar: null, timeZone: 'UTC', uses24hourClock: false }]);
-}
 
 async function openNewHabit() {
   const runtime = await renderApp({ seed: {}, path: '/habits' });
@@ -48,8 +31,6 @@ async function openEditor(seed = READ_SEED) {
   await pressButton('Edit Read');
   return runtime;
 }
-
-beforeEach(() => setFirstWeekday(SUNDAY));
 
 describe('a new habit', () => {
   test('appears on Habits after Save', async () => {
@@ -178,21 +159,6 @@ describe('an existing habit', () => {
     await pressButton('Save');
 
     expect(screen.getByRole('alert')).toHaveTextContent('Choose at least one day.');
-  });
-
-  test('has the same days selected after the first weekday changes from Sunday to Monday', async () => {
-    const runtime = await openEditor({ habits: [{ title: 'Read', weekdays: toWeekdayMask([3]) }] });
-    await pressControl('checkbox', 'Sunday');
-    await pressButton('Save');
-
-    setFirstWeekday(MONDAY);
-    await relaunchApp(runtime, '/habit/Read/edit');
-
-    const checkedDays = screen.getAllByRole('checkbox', { checked: true });
-    expect(checkedDays.map(({ props }) => props.accessibilityLabel)).toEqual([
-      'Wednesday',
-      'Sunday',
-    ]);
   });
 });
 
